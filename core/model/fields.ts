@@ -1,0 +1,50 @@
+import * as z from 'zod';
+
+import { LIMITS } from './limits';
+
+/** Ids also name files, so they hold nothing that a path gives meaning to. */
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/);
+
+export const colourSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
+
+export const wholeNumber = (min: number, max: number): z.ZodInt => {
+    const error = `Enter a whole number from ${min} to ${max}`;
+    return z.int({ error }).min(min, error).max(max, error);
+};
+
+/** Reads a form's text field as the number that `schema` describes. Spaces and full-width digits are fine. */
+export const typedNumber = (schema: z.ZodType<number, number>): z.ZodType<number, string> =>
+    z
+        .string()
+        .transform((typed) => {
+            const digits = typed.normalize('NFKC').trim();
+            return /^[+-]?\d+([.,]0?)?$/.test(digits) ? parseInt(digits, 10) : NaN;
+        })
+        .pipe(schema);
+
+const tidy = (text: string): string => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+
+const oneLine = (max: number): z.ZodString =>
+    z
+        .string()
+        .overwrite(tidy)
+        .min(1, 'Enter a name')
+        .refine((name) => [...name].length <= max, `Use at most ${max} characters`);
+
+export const recordNameSchema = oneLine(LIMITS.recordName);
+
+export const teamNameSchema = oneLine(LIMITS.teamName);
+
+/** Text for the board. Line breaks are kept. */
+export const boardTextSchema = z
+    .string()
+    .overwrite((text) => text.normalize('NFC').replace(/\r\n?/g, '\n'))
+    .refine((text) => [...text].length <= LIMITS.text, `Use at most ${LIMITS.text} characters`);
+
+export const sizeSchema = z.object({
+    widthPx: wholeNumber(LIMITS.boardWidth.min, LIMITS.boardWidth.max),
+    heightPx: wholeNumber(LIMITS.boardHeight.min, LIMITS.boardHeight.max),
+});
+export type Size = z.infer<typeof sizeSchema>;
+
+export const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));

@@ -1,0 +1,24 @@
+/** Every stated limit on what users make. Forms, storage, backups and the wire all check against these. */
+export const LIMITS = {
+    score: 999,
+    teamName: 16,
+    recordName: 40,
+    text: 500,
+    periods: 20,
+    /** The longest time a clock can be set to. */
+    clockMs: 999 * 60_000 + 59_000,
+    adBlocks: 20,
+    layoutElements: 40,
+    ads: 200,
+    layouts: 100,
+    programs: 50,
+    programPages: 200,
+    pageSeconds: 3600,
+    runMinutes: 7 * 24 * 60,
+    games: 2000,
+    scheduleEntries: 24,
+    boardWidth: { min: 32, max: 1024 },
+    boardHeight: { min: 16, max: 512 },
+    logoSide: 512,
+    logoColours: 64,
+} as const;

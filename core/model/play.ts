@@ -1,0 +1,116 @@
+/** A game with its undo log: making a move, and taking it back. */
+import * as z from 'zod';
+
+import { shifted, shotAt, stopped, timerAt } from './clock';
+import { type Clocks, clocksSchema, type Game, gameSchema, type Side } from './game';
+import { applyMove, type Move, withSetup, withShot } from './moves';
+import { periodName } from './periods';
+import { scoringOf } from './scoring';
+
+export const stepSchema = z.object({
+    /** Completes "Undo …". */
+    label: z.string(),
+    /** The values that the move replaced. A score's step holds no clock, so undoing it never touches one. */
+    before: gameSchema.partial(),
+    /** For a shot clock reset: both clocks' readings at that moment. */
+    shot: z.object({ shotMs: z.number(), timerMs: z.number() }).optional(),
+});
+export type Step = z.infer<typeof stepSchema>;
+
+export interface Play {
+    game: Game;
+    /** Oldest first. */
+    steps: Step[];
+}
+
+const CLOCK_KEYS = Object.keys(clocksSchema.shape) as (keyof Clocks)[];
+
+const signed = (amount: number): string => (amount < 0 ? `−${-amount}` : `+${amount}`);
+
+/** What undo calls a move; `null` for one that is put right by doing it again, such as pausing or renaming. */
+function labelOf(move: Move, before: Game, after: Game): string | null {
+    const team = (side: Side): string => before[`${side}Name`];
+    switch (move.type) {
+        case 'points':
+            return `${signed(move.points)} ${team(move.side)}`;
+        case 'goals':
+            return `${signed(move.by)} goal ${team(move.side)}`;
+        case 'count':
+            return `${signed(move.by)} ${move.count === 'fouls' ? 'foul' : 'penalty'} ${team(move.side)}`;
+        case 'ball':
+            if (typeof move.ball === 'string') return move.ball === 'noball' ? 'no-ball' : move.ball;
+            return move.ball === 0 ? 'dot ball' : `${move.ball} ${scoringOf(before).unit}${move.ball > 1 ? 's' : ''}`;
+        case 'typeScore':
+            return `typed score ${team(move.side)}`;
+        case 'lead':
+            return `${team(move.side)} ${before.format.innings ? 'batting first' : 'serving'}`;
+        case 'target':
+            return 'target';
+        case 'resetClock':
+            return 'clock reset';
+        case 'resetShot':
+            return 'shot reset';
+        case 'startBreak':
+            return 'break';
+        case 'endBreak':
+            return 'end of break';
+        case 'finish':
+            return 'Finish';
+        default:
+            return after.period === before.period ? null : `move to ${periodName(after, after.period).short}`;
+    }
+}
+
+const changedKeys = (before: Game, after: Game): (keyof Game)[] =>
+    (Object.keys(after) as (keyof Game)[]).filter((key) => before[key] !== after[key]);
+
+const clocksDiffer = (a: Game, b: Game): boolean => CLOCK_KEYS.some((key) => a[key] !== b[key]);
+
+/** `after` as the revision that follows `before`. */
+export const revised = (before: Game, after: Game, now: number): Game => ({
+    ...after,
+    rev: before.rev + 1,
+    clockRev: before.clockRev + Number(clocksDiffer(before, after)),
+    updatedAt: now,
+});
+
+function stepOf(label: string, move: Move, before: Game, after: Game, now: number): Step {
+    if (move.type === 'resetShot') {
+        return { label, before: {}, shot: { shotMs: shotAt(before, now) ?? 0, timerMs: timerAt(before, now) } };
+    }
+    // A game may be reopened long after Finish, so its clocks come back stopped.
+    const from = move.type === 'finish' ? { ...stopped(before, now), state: 'active' as const } : before;
+    const keys = changedKeys(from, after);
+    const touchesClocks = clocksDiffer(from, after) || from.period !== after.period;
+    const kept = touchesClocks ? [...keys, ...CLOCK_KEYS, 'format' as const] : keys;
+    return { label, before: Object.fromEntries(kept.map((key) => [key, from[key]])) };
+}
+
+/** The play after a move, or the same object if the move changes nothing. */
+export function makeMove(play: Play, move: Move, now: number): Play {
+    const { game, steps } = play;
+    const after = applyMove(game, move, now);
+    if (changedKeys(game, after).length === 0) return play;
+    const label = labelOf(move, game, after);
+    if (label === null) return { game: revised(game, after, now), steps };
+    // The shot clock is reset at every possession. Only the latest reset is kept, so that they never bury a score.
+    const earlier = steps.at(-1)?.shot ? steps.slice(0, -1) : steps;
+    return { game: revised(game, after, now), steps: [...earlier, stepOf(label, move, game, after, now)] };
+}
+
+function restored(game: Game, { before, shot }: Step, now: number): Game {
+    if (shot) return withShot(game, now, () => shot.shotMs - Math.abs(timerAt(game, now) - shot.timerMs));
+    const back = { ...game, ...before };
+    const sameSetup = back.direction === game.direction && JSON.stringify(back.format) === JSON.stringify(game.format);
+    return sameSetup ? back : withSetup(back, game, now);
+}
+
+/** Takes back the last step. A clock that was running comes back as if it had never been touched. */
+export function undoMove(play: Play, now: number): Play {
+    const step = play.steps.at(-1);
+    if (!step) return play;
+    return { game: revised(play.game, restored(play.game, step, now), now), steps: play.steps.slice(0, -1) };
+}
+
+export const shiftedSteps = (steps: Step[], byMs: number): Step[] =>
+    steps.map((step) => ({ ...step, before: shifted(step.before, byMs) }));

@@ -1,0 +1,37 @@
+const ES_MODULES = [
+    '(jest-)?react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    '@react-navigation',
+    '@reduxjs',
+    '@gorhom',
+    'immer',
+    'react-redux',
+    'standard-navigation',
+];
+const transformIgnorePatterns = [`/node_modules/(?!${ES_MODULES.join('|')})`];
+
+/** What runs on a phone is tested under each platform's own module resolution. */
+const phone = (platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,redux,platform}/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['<rootDir>/test/phoneSetup.js'],
+    transformIgnorePatterns,
+});
+
+module.exports = {
+    testTimeout: 60_000,
+    projects: [
+        {
+            displayName: 'node',
+            testEnvironment: 'node',
+            testMatch: ['<rootDir>/{core,link,board,test}/**/*.test.ts'],
+            transformIgnorePatterns,
+        },
+        phone('ios'),
+        phone('android'),
+    ],
+};
