@@ -1,0 +1,81 @@
+import { join } from 'node:path';
+
+import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withDangerousMod, XML } from 'expo/config-plugins';
+
+import { version } from './package.json';
+
+const NAME = 'LED Scoreboard';
+const APP_ID = 'org.ledscoreboard.app';
+const PANEL = '#000000';
+
+/** From Android 12, `allowBackup: false` no longer stops a copy to a new phone, which would carry the boards' keys. */
+const withNothingExtracted: ConfigPlugin = (config) => {
+    const domains = ['root', 'file', 'database', 'sharedpref', 'external'];
+    const nothing = { exclude: domains.map((domain) => ({ $: { domain, path: '.' } })) };
+    const withRules = withDangerousMod(config, [
+        'android',
+        async (mod) => {
+            await XML.writeXMLAsync({
+                path: join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml/nothing_extracted.xml'),
+                xml: { 'data-extraction-rules': { 'cloud-backup': nothing, 'device-transfer': nothing } },
+            });
+            return mod;
+        },
+    ]);
+    return withAndroidManifest(withRules, (mod) => {
+        const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+        application.$['android:dataExtractionRules'] = '@xml/nothing_extracted';
+        return mod;
+    });
+};
+
+const config: ExpoConfig = {
+    name: NAME,
+    slug: 'led-scoreboard',
+    version,
+    icon: './assets/icon.png',
+    orientation: 'default',
+    // Android follows this only with expo-system-ui installed.
+    userInterfaceStyle: 'automatic',
+    updates: { enabled: false },
+    ios: {
+        bundleIdentifier: APP_ID,
+        supportsTablet: true,
+        config: { usesNonExemptEncryption: false },
+        infoPlist: {
+            NSLocalNetworkUsageDescription: `${NAME} finds your board on this Wi-Fi and sends it scores and signs.`,
+            NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+        },
+    },
+    android: {
+        package: APP_ID,
+        adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PANEL },
+        allowBackup: false,
+        blockedPermissions: [
+            'SYSTEM_ALERT_WINDOW',
+            'ACCESS_FINE_LOCATION',
+            'ACCESS_COARSE_LOCATION',
+            'CHANGE_WIFI_STATE',
+            'READ_EXTERNAL_STORAGE',
+            'WRITE_EXTERNAL_STORAGE',
+        ].map((name) => `android.permission.${name}`),
+    },
+    web: { name: NAME, output: 'single', favicon: './assets/favicon.png', lang: 'en' },
+    plugins: [
+        // A board has no certificate, so its socket is plain ws://.
+        ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+        [
+            'expo-image-picker',
+            {
+                photosPermission: `${NAME} uses the photo that you choose as a logo on your board.`,
+                cameraPermission: false,
+                microphonePermission: false,
+            },
+        ],
+        ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+        ['expo-dev-client', { addGeneratedScheme: false }],
+    ],
+};
+
+export default withNothingExtracted(config);
