@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { colourSchema, idSchema, teamNameSchema, wholeNumber } from './fields';
 import { LIMITS } from './limits';
-import { directionSchema, type Direction, type Format, formatSchema, type SportKey, sportKeySchema } from './sport';
+import { directionSchema, type Format, formatSchema, type SportKey, sportKeySchema } from './sport';
 
 export const SIDES = ['home', 'away'] as const;
 const sideSchema = z.enum(SIDES);
@@ -78,12 +78,15 @@ export const gameSchema = z.object({
 export type Game = z.infer<typeof gameSchema>;
 
 /** A game as a board holds it. After a power cut it cannot know a clock that was running, and shows dashes. */
-export type ShownGame = Game & { clockLost?: boolean };
+export const shownGameSchema = gameSchema.extend({ clockLost: z.boolean().optional() });
+export type ShownGame = z.infer<typeof shownGameSchema>;
 
-export interface Setup {
-    format: Format;
-    direction: Direction;
-}
+/** The clock fields alone. */
+export const clocksOf = (game: Game): Clocks => clocksSchema.parse(game);
+
+/** What is remembered of a sport from one game to the next. */
+export const setupSchema = gameSchema.pick({ format: true, direction: true });
+export type Setup = z.infer<typeof setupSchema>;
 
 export const DEFAULT_TEAMS = { homeName: 'Home', awayName: 'Away', homeColour: '#0b5cad', awayColour: '#c62f3b' };
 

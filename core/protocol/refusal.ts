@@ -1,0 +1,24 @@
+export const REFUSAL_CODES = [
+    'badMessage',
+    'tooLarge',
+    'tooFast',
+    'protocol',
+    'unpaired',
+    'needsCode',
+    'wrongCode',
+    'slowDown',
+    'busy',
+    'missingLogo',
+    'noAds',
+] as const;
+export type RefusalCode = (typeof REFUSAL_CODES)[number];
+
+/** A board's "no". It has changed nothing, and `message` can be shown to the user. */
+export class Refusal extends Error {
+    constructor(
+        readonly code: RefusalCode,
+        message: string,
+    ) {
+        super(message);
+    }
+}

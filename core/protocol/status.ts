@@ -1,0 +1,77 @@
+import * as z from 'zod';
+
+import { brightnessSchema, scheduleSchema } from '../model/board';
+import { shifted } from '../model/clock';
+import { idSchema } from '../model/fields';
+import { shownGameSchema } from '../model/game';
+import { type Slide, slideSchema } from '../model/slide';
+
+export const heldGameSchema = shownGameSchema.extend({ writer: idSchema });
+/** A board's copy of a game, with the phone that wrote it. */
+export type HeldGame = z.infer<typeof heldGameSchema>;
+
+/** What a board is doing. Its instants are on the board's own time line. */
+export const statusSchema = z.object({
+    /** New whenever the board starts without all that it had saved. */
+    memoryId: idSchema,
+    power: z.boolean(),
+    /** The level in force, manual or scheduled. */
+    brightness: brightnessSchema,
+    schedule: scheduleSchema,
+    scene: z.enum(['blank', 'scores', 'message', 'program']),
+    /** The overlay if there is one, otherwise the scene. */
+    top: z.enum(['blank', 'scores', 'ad', 'message', 'program']),
+    slide: slideSchema,
+    game: heldGameSchema.nullable(),
+    contentTag: idSchema.nullable(),
+    adCount: z.int(),
+    /** `step` counts from 1. */
+    overlay: z.object({ step: z.int(), steps: z.int(), endsAt: z.number() }).nullable(),
+    program: z
+        .object({
+            id: idSchema,
+            /** The id of the command that started it. */
+            runId: idSchema,
+            name: z.string(),
+            page: z.int(),
+            pages: z.int(),
+            endsAt: z.number().nullable(),
+            overGame: z.boolean(),
+        })
+        .nullable(),
+    /** Whether the phone that is told this is the one in control. */
+    inControl: z.boolean(),
+    saveFailed: z.boolean(),
+});
+export type Status = z.infer<typeof statusSchema>;
+
+/** The part of the status that the engine knows; its host adds the rest. */
+export type EngineStatus = Omit<Status, 'inControl' | 'saveFailed'>;
+
+/** Completed plays of each ad. `since` is epoch time. */
+export const playsSchema = z.object({
+    since: z.number(),
+    ads: z.array(z.object({ id: idSchema, name: z.string(), plays: z.int(), seconds: z.int() })),
+});
+export type Plays = z.infer<typeof playsSchema>;
+
+/** A game is live while it is unfinished and is the board's scene. */
+export const hasLiveGame = ({ scene, game }: Pick<Status, 'scene' | 'game'>): boolean =>
+    scene === 'scores' && game !== null && game.state !== 'finished';
+
+function shiftedSlide(slide: Slide, byMs: number): Slide {
+    if (slide.kind === 'scores') return { ...slide, game: shifted(slide.game, byMs) };
+    return slide.kind === 'text' ? { ...slide, startedAt: slide.startedAt + byMs } : slide;
+}
+
+/** Moves a status onto a time line that is `byMs` ahead of the board's. */
+export function shiftedStatus(status: Status, byMs: number): Status {
+    const { slide, game, overlay, program } = status;
+    return {
+        ...status,
+        slide: shiftedSlide(slide, byMs),
+        game: game && shifted(game, byMs),
+        overlay: overlay && { ...overlay, endsAt: overlay.endsAt + byMs },
+        program: program && { ...program, endsAt: program.endsAt === null ? null : program.endsAt + byMs },
+    };
+}
