@@ -1,0 +1,24 @@
+/** The elements that read the same whatever the game is doing: text and logos. */
+import type { Panel } from '../model/board';
+import type { Element } from '../model/element';
+
+import { backgroundOnPanel, onPanel, strongestRedOn } from './colour';
+import { boxOf, type Item } from './item';
+import type { Lettering } from './text/shape';
+import { typeset } from './text/typeset';
+
+export const letterBlock = (element: Element): Lettering =>
+    typeset([element.text ?? ''], element, { face: element.font, fontSize: element.fontSize })[0]!;
+
+/** No item if there is nothing to draw. */
+export function textItems(element: Element, { text, stamps }: Lettering, colour: string): Item[] {
+    return text === '' ? [] : [{ kind: element.kind, text, ...boxOf(element), layers: [{ colour, stamps }] }];
+}
+
+export function blockItems(element: Element, background: string, panel: Panel): Item[] {
+    const { kind, colour, imageUri, threshold } = element;
+    if (kind === 'text') return textItems(element, letterBlock(element), onPanel(colour, background, panel));
+    if (kind !== 'logo' || imageUri === null) return [];
+    const ink = strongestRedOn(backgroundOnPanel(background, panel));
+    return [{ kind, ...boxOf(element), layers: [], logo: { id: imageUri, threshold, ink } }];
+}

@@ -1,0 +1,75 @@
+import type { Panel } from '../model/board';
+import type { Box } from '../model/element';
+import type { LogoLookup } from '../model/logo';
+
+import { BLACK, type Rgb, rgbOf } from './colour';
+import type { Item, Layer, Picture } from './item';
+import { spriteOf } from './sprite';
+import { autoThreshold } from './threshold';
+
+/** Three bytes a pixel, row by row from the top left, at full brightness. */
+export interface Frame {
+    width: number;
+    height: number;
+    rgb: Uint8Array;
+}
+
+function fill({ width, rgb }: Frame, left: number, top: number, right: number, bottom: number, colour: Rgb): void {
+    if (left >= right || top >= bottom) return;
+    const start = (top * width + left) * 3;
+    const end = start + (right - left) * 3;
+    for (let at = start; at < end; at += 3) {
+        rgb[at] = colour[0];
+        rgb[at + 1] = colour[1];
+        rgb[at + 2] = colour[2];
+    }
+    for (let row = 1; row < bottom - top; row++) rgb.copyWithin(start + row * width * 3, start, end);
+}
+
+function paintLayer(frame: Frame, box: Box, { colour, stamps }: Layer): void {
+    const ink = rgbOf(colour);
+    for (const { shape, x, y, scale } of stamps) {
+        for (const part of shape) {
+            const left = box.x + x + part.x * scale;
+            const top = box.y + y + part.y * scale;
+            const right = Math.min(left + part.w * scale, frame.width);
+            const bottom = Math.min(top + part.h * scale, frame.height);
+            fill(frame, Math.max(0, left), Math.max(0, top), right, bottom, ink);
+        }
+    }
+}
+
+/** The share of a red board's pixel, out of 255, that a logo must cover to light it. Under half keeps thin lines. */
+const LIT_COVER = 96;
+
+function paintLogo({ width, rgb }: Frame, item: Item, panel: Panel, logos: LogoLookup): void {
+    const logo = item.logo && logos(item.logo.id);
+    if (!item.logo || !logo) return;
+    const threshold = panel.colourType === 'red' ? (item.logo.threshold ?? autoThreshold(logo)) : null;
+    const { w, h, rgba } = spriteOf(logo, item, threshold);
+    const [red] = rgbOf(item.logo.ink);
+    const corner = (item.y + ((item.h - h) >> 1)) * width + item.x + ((item.w - w) >> 1);
+    for (let y = 0, from = 0; y < h; y++) {
+        for (let x = 0, to = (corner + y * width) * 3; x < w; x++, from += 4, to += 3) {
+            const alpha = rgba[from + 3]!;
+            if (threshold) {
+                if (alpha >= LIT_COVER) rgb[to] = red;
+            } else if (alpha > 0) {
+                const through = 1 - alpha / 255;
+                for (let at = 0; at < 3; at++) rgb[to + at] = Math.round(rgba[from + at]! + rgb[to + at]! * through);
+            }
+        }
+    }
+}
+
+/** Paints a picture that was arranged for this panel. A logo that `logos` lacks draws nothing. */
+export function paint(picture: Picture, panel: Panel, logos: LogoLookup): Frame {
+    const { widthPx: width, heightPx: height } = panel;
+    const frame = { width, height, rgb: new Uint8Array(width * height * 3) };
+    if (picture.background !== BLACK) fill(frame, 0, 0, width, height, rgbOf(picture.background));
+    for (const item of picture.items) {
+        for (const layer of item.layers) paintLayer(frame, item, layer);
+        paintLogo(frame, item, panel, logos);
+    }
+    return frame;
+}

@@ -1,0 +1,32 @@
+import type { Panel } from '../model/board';
+import type { Slide } from '../model/slide';
+
+import { blockItems } from './blocks';
+import { backgroundOnPanel, BLACK } from './colour';
+import { fitElements } from './fit';
+import type { Picture } from './item';
+import { arrangeMessage } from './message';
+import { arrangeScores } from './scores';
+
+export type { Item, Picture } from './item';
+
+/** Lays out what `slide` shows on this panel at `now`. */
+export function arrange(slide: Slide, panel: Panel, now: number): Picture {
+    switch (slide.kind) {
+        case 'blank':
+            return { background: BLACK, items: [], changesAt: Infinity };
+        case 'scores':
+            return arrangeScores(slide.game, slide.layout, panel, now);
+        case 'text':
+            return arrangeMessage(slide, panel, now);
+        case 'ad': {
+            const { ad } = slide;
+            const items = fitElements(ad.blocks, ad, panel).flatMap((block) => blockItems(block, ad.bgColour, panel));
+            return { background: backgroundOnPanel(ad.bgColour, panel), items, changesAt: Infinity };
+        }
+    }
+}
+
+/** The picture's texts, for a screen reader. */
+export const describePicture = ({ items }: Picture): string =>
+    items.flatMap(({ text }) => text?.replace(/\n+/g, ' ') ?? []).join(' ');

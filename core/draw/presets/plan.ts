@@ -1,0 +1,81 @@
+/** What every arrangement of a preset is given, and the cutting of boxes that they are made by. */
+import type { Box } from '../../model/element';
+import type { GameElementKind } from '../../model/readout';
+import type { Room } from '../text/shape';
+
+/** What a board has to show. */
+export interface Needs {
+    timer: boolean;
+    shotClock: boolean;
+    /** Each side's second line: a short count, or a figure as long as `18.21`. */
+    detail: 'count' | 'figure' | null;
+    /** Whether the second line has a caption. */
+    captioned: boolean;
+    /** Whether scores are as long as `2-173`, and the period as long as `TARGET 241`. */
+    long: boolean;
+}
+
+export type Slot = GameElementKind | 'caption' | 'homeCaption' | 'awayCaption';
+
+/** Boxes that do not overlap. */
+export type Plan = Partial<Record<Slot, Box>>;
+
+export type Arrangement = (board: Box, needs: Needs) => Plan;
+
+/** The height of the smallest digits and capitals. */
+export const LOWEST = 5;
+
+/** A share of a length, in whole pixels. */
+export const share = (length: number, fraction: number, least = LOWEST): number =>
+    Math.max(least, Math.round(length * fraction));
+
+/** The space between neighbours. */
+export const gapFor = ({ w, h }: Room): number => share(Math.min(h, w / 2), 1 / 30, 1);
+
+/** Stands for an equal part of what the fixed lengths leave. A length of 0 takes no gap either. */
+export const REST = -1;
+
+type Boxes<Lengths> = { [At in keyof Lengths]: Box };
+
+/** Cuts a box into columns, from the left. A pixel left over goes to the last gap, so that the ends mirror. */
+export function columns<const Lengths extends readonly number[]>(
+    box: Box,
+    gap: number,
+    widths: Lengths,
+): Boxes<Lengths> {
+    const used = widths.filter((width) => width !== 0);
+    const spare = used.reduce((left, width) => left - Math.max(0, width), box.w - gap * (used.length - 1));
+    const rest = Math.floor(spare / used.filter((width) => width === REST).length);
+    let x = box.x;
+    let remaining = used.length;
+    return widths.map((width) => {
+        const w = width === REST ? rest : width;
+        if (width === 0) return { ...box, x, w };
+        const column = { ...box, x: --remaining === 0 ? box.x + box.w - w : x, w };
+        x += w + gap;
+        return column;
+    }) as Boxes<Lengths>;
+}
+
+const turned = ({ x, y, w, h }: Box): Box => ({ x: y, y: x, w: h, h: w });
+
+/** Cuts a box into rows, from the top. */
+export const rows = <const Lengths extends readonly number[]>(
+    box: Box,
+    gap: number,
+    heights: Lengths,
+): Boxes<Lengths> => columns(turned(box), gap, heights).map(turned) as Boxes<Lengths>;
+
+/** The middle of a box, no higher than `h`. */
+export const lowered = (box: Box, h: number): Box => (h >= box.h ? box : { ...box, y: box.y + ((box.h - h) >> 1), h });
+
+export const narrowed = (box: Box, w: number): Box => turned(lowered(turned(box), w));
+
+/** Two lines of the smallest text, which a bar never takes from. */
+const TWO_LINES = 12;
+
+/** A name's box is its text, over a bar of the team's colour that is `bar` high. */
+export function nameRoom({ w, h }: Room): Room & { bar: number } {
+    const bar = h < TWO_LINES + 2 ? 0 : share(h, 1 / 12, 1);
+    return { w, h: h - 2 * bar, bar };
+}

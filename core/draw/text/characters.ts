@@ -1,0 +1,53 @@
+/** Drawn in place of a character that the fonts lack. */
+export const STAND_IN = '□';
+export const ELLIPSIS = '…';
+
+const range = (first: number, last: number): string =>
+    String.fromCharCode(...Array.from({ length: last - first + 1 }, (_, index) => first + index));
+
+/** Every glyph table holds these, in this order: ASCII, Latin-1, Latin Extended-A and some punctuation. */
+export const CHARACTERS = `${range(0x20, 0x7e)}${range(0xa1, 0x17f)}ȘșȚț‘’‚“”„–—•€™${ELLIPSIS}${STAND_IN}`;
+
+const KNOWN = new Set(`${CHARACTERS}\n`);
+
+/** Other ways to type a character that we have. The first is the Polynesian glottal stop. */
+const SPELLINGS: Record<string, string> = { ʻ: '‘', ʼ: '’', '‐': '-', '‑': '-', '‒': '–', '−': '-', '―': '—' };
+
+/** What takes no room: controls, soft hyphens, direction marks and variation selectors. */
+const INVISIBLE =
+    /[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200c\u200e\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff]/g;
+
+/** What a reader sees as one character: a flag, or anything with its marks, skin tone, tags and joined emoji. */
+const CLUSTER =
+    /[\u{1f1e6}-\u{1f1ff}]{2}|\s|[^\u200d](?:[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d[\u2190-\u2bff\u{1f000}-\u{1faff}]?)*/gu;
+
+/** A Latin letter keeps as many of its accents as the fonts can draw. */
+function standInFor(cluster: string): string {
+    let letter = cluster.normalize('NFKD');
+    while (!KNOWN.has(letter.normalize('NFC')) && /[\u0300-\u036f]$/.test(letter)) letter = letter.slice(0, -1);
+    return KNOWN.has(letter.normalize('NFC')) ? letter.normalize('NFC') : STAND_IN;
+}
+
+export interface Drawable {
+    /** Only `CHARACTERS`, with single spaces between words and line breaks between lines. */
+    text: string;
+    /** The characters that were replaced, once each. */
+    replaced: string[];
+}
+
+export function drawable(typed: string): Drawable {
+    const replaced = new Set<string>();
+    const clusters = typed.replace(INVISIBLE, '').normalize('NFC').match(CLUSTER) ?? [];
+    const characters = clusters.map((cluster) => {
+        if (KNOWN.has(cluster)) return cluster;
+        if (/^\s$/.test(cluster)) return ' ';
+        if (SPELLINGS[cluster]) return SPELLINGS[cluster];
+        replaced.add(cluster);
+        return standInFor(cluster);
+    });
+    const text = characters
+        .join('')
+        .replace(/ +/g, ' ')
+        .replace(/ ?\n ?/g, '\n');
+    return { text: text.trim(), replaced: [...replaced] };
+}

@@ -1,0 +1,121 @@
+/** Our own bold face for scores and clocks, worked out for any cell from 3×5 up. */
+import { clamp } from '../../model/fields';
+
+import { type Room, type Shape, traceShape } from './shape';
+
+type Region = (x: number, y: number) => boolean;
+
+/** The thickness of upright strokes. */
+const stemOf = ({ w, h }: Room): number => clamp(Math.round(Math.min(w * 0.28, h * 0.185)), 1, (w - 1) >> 1);
+
+export const gapOf = ({ w }: Room): number => Math.max(1, Math.round(w / 6.5));
+
+/** Every digit has the cell's width, so a running clock stands still. */
+export function widthOf(character: string, cell: Room): number {
+    const stem = stemOf(cell);
+    if (':.'.includes(character)) return stem;
+    if ('()'.includes(character)) return stem + Math.ceil(stem / 2);
+    if (character === '-') return Math.max(2, Math.round(cell.w * 0.5));
+    return '/•'.includes(character) ? Math.max(3, Math.round(cell.w * 0.6)) : cell.w;
+}
+
+/** A box from `left`, `top` up to `right`, `bottom`, with round corners. */
+function rounded(left: number, top: number, right: number, bottom: number, radius: number): Region {
+    return (x, y) => {
+        const inX = Math.min(x - left, right - 1 - x);
+        const inY = Math.min(y - top, bottom - 1 - y);
+        if (inX < 0 || inY < 0) return false;
+        return inX >= radius || inY >= radius || Math.hypot(radius - inX - 0.5, radius - inY - 0.5) <= radius - 0.1;
+    };
+}
+
+function regionOf(character: string, cell: Room): Region {
+    const { h } = cell;
+    const w = widthOf(character, cell);
+    const stem = stemOf(cell);
+    const bar = clamp(Math.round(h * 0.16), 1, stem);
+    const waist = (h - bar) >> 1;
+    const radius = w < 4 ? 0 : Math.max(2, Math.min(stem * 1.55, h / 4));
+    /** The rows that an open stroke's end turns through. */
+    const hook = bar + Math.floor((waist - bar) * 0.36);
+
+    const ring = (top: number, bottom: number): Region => {
+        const outer = rounded(0, top, w, bottom, radius);
+        const inner = rounded(stem, top + bar, w - stem, bottom - bar, w - 2 * stem > 3 ? radius - stem : 0);
+        return (x, y) => outer(x, y) && !inner(x, y);
+    };
+    const [whole, upper, lower] = [ring(0, h), ring(0, waist + bar), ring(waist, h)];
+    /** A stroke that leans from the right edge at row `top` to column `foot` at the bottom row. */
+    const leaning = (top: number, foot: number, thickness: number): Region => {
+        const slope = (w - thickness - foot) / (h - 1 - top);
+        return (x, y) => {
+            const start = Math.round(w - thickness - slope * Math.max(0, y - top));
+            return x >= start && x < start + thickness;
+        };
+    };
+    const isLeft = (x: number): boolean => x < w / 2;
+    const inWaist = (y: number): boolean => y >= waist && y < waist + bar;
+    const middle = (w - stem + 1) >> 1;
+
+    switch (character) {
+        case '0':
+            return whole;
+        case '1': {
+            const flag = (x: number, y: number): boolean => x + y >= middle - 0.5 && y < middle + bar - x * 0.9 - 1;
+            const inset = Math.floor(w / 10);
+            return (x, y) =>
+                (x >= middle && x < middle + stem) ||
+                (x >= inset && (y >= h - bar || (x < middle && flag(x, y * 1.5 + 0.4))));
+        }
+        case '2':
+            return (x, y) => {
+                if (y >= h - bar) return true;
+                if (y < waist) return upper(x, y) && (y < hook || !isLeft(x));
+                if (inWaist(y)) return isLeft(x) ? lower(x, y) : upper(x, y);
+                return isLeft(x) && (x < stem || (y < (waist + h) / 2 && lower(x, y)));
+            };
+        case '3':
+            return (x, y) =>
+                (upper(x, y) || lower(x, y)) &&
+                (y < hook || y >= h - hook || !isLeft(x) || (inWaist(y) && x >= w * 0.3));
+        case '4': {
+            const cross = waist + Math.floor(h / 8);
+            return (x, y) => x >= w - stem || (y < cross + bar && (x < stem || y >= cross));
+        }
+        case '5': {
+            const shoulder = waist - Math.floor(h / 16);
+            const bowl = ring(shoulder, h);
+            return (x, y) =>
+                y < bar || (isLeft(x) && y < h - hook ? y < shoulder + bar && (x < stem || y >= shoulder) : bowl(x, y));
+        }
+        case '6':
+            return (x, y) => lower(x, y) || (whole(x, y) && (y < hook || isLeft(x)));
+        case '7': {
+            const leg = leaning(bar, Math.round(w * 0.2), stem + Math.floor(stem / 6));
+            return (x, y) => y < bar || leg(x, y);
+        }
+        case '8':
+            return (x, y) => upper(x, y) || lower(x, y);
+        case '9':
+            return (x, y) => upper(x, y) || (whole(x, y) && (y >= h - hook || !isLeft(x)));
+        case ':': {
+            const top = Math.max(1, Math.round(h * 0.3 - stem / 2));
+            return (_, y) => [y, h - 1 - y].some((row) => row >= top && row < top + stem);
+        }
+        case '.':
+            return (_, y) => y >= h - stem;
+        case '-':
+            return (_, y) => inWaist(y);
+        case '/':
+            return leaning(0, 0, Math.ceil(stem * 0.7));
+        case '(':
+            return (x, y) => (y < bar || y >= h - bar ? x >= w - stem : x < stem);
+        case ')':
+            return (x, y) => (y < bar || y >= h - bar ? x < stem : x >= w - stem);
+        default:
+            return rounded(0, (h - w) >> 1, w, ((h - w) >> 1) + w, w / 2);
+    }
+}
+
+export const digitShape = (character: string, cell: Room): Shape =>
+    traceShape({ w: widthOf(character, cell), h: cell.h }, regionOf(character, cell));

@@ -1,0 +1,59 @@
+import type { FontName } from '../../model/element';
+import { LIMITS } from '../../model/limits';
+import { boundedCache } from '../cache';
+import block from '../fonts/block.json';
+import narrow from '../fonts/narrow.json';
+import sans from '../fonts/sans.json';
+import serif from '../fonts/serif.json';
+import tech from '../fonts/tech.json';
+
+import { openStrike, type Strike } from './strike';
+
+/** `scoreboard` is sans, giving way to narrow wherever that lets a name stand taller. */
+export type Face = FontName | 'scoreboard';
+
+export interface TextSize {
+    strike: Strike;
+    scale: number;
+}
+
+export const capOf = ({ strike, scale }: TextSize): number => strike.cap * scale;
+
+/** What an element's `fontSize` measures: from the top of a capital to the foot of a "g". */
+export const lineHeightOf = ({ strike, scale }: TextSize): number => (strike.cap + strike.descent) * scale;
+
+/** Smallest first. */
+const STRIKES: Record<FontName, Strike[]> = {
+    sans: sans.map(openStrike),
+    block: block.map(openStrike),
+    tech: tech.map(openStrike),
+    serif: serif.map(openStrike),
+    narrow: narrow.map(openStrike),
+};
+
+/** Only a face's finest strikes are enlarged, and only to heights that it has no strike for. */
+const ENLARGED_STRIKES = 3;
+
+function ownSizes(font: FontName): TextSize[] {
+    const strikes = STRIKES[font];
+    const finest = strikes.slice(-ENLARGED_STRIKES).reverse();
+    const enlarged = finest.flatMap((strike) =>
+        Array.from({ length: LIMITS.boardHeight.max / strike.cap }, (_, index) => ({ strike, scale: index + 1 })),
+    );
+    return [
+        ...strikes.map((strike) => ({ strike, scale: 1 })),
+        ...enlarged.filter((size) => capOf(size) > finest[0]!.cap),
+    ];
+}
+
+function listSizes(face: Face): TextSize[] {
+    const own = ownSizes(face === 'scoreboard' ? 'sans' : face);
+    const spare = face === 'narrow' ? [] : ownSizes('narrow');
+    const borrowed = spare.filter((size) => face === 'scoreboard' || capOf(size) <= capOf(own[0]!));
+    return [...own, ...borrowed].sort((a, b) => capOf(b) - capOf(a));
+}
+
+const lists = boundedCache<TextSize[]>(8);
+
+/** Tallest first. Every face ends in narrow's small sizes, so that text shrinks before it is cut. */
+export const sizesOf = (face: Face): readonly TextSize[] => lists(face, () => listSizes(face));

@@ -1,0 +1,61 @@
+import { toByteArray } from 'base64-js';
+
+import type { Box } from '../../model/element';
+
+import { CHARACTERS } from './characters';
+import { type Shape, traceShape } from './shape';
+
+/** The box is the ink's, from the pen's place on the baseline. */
+export interface Glyph extends Box {
+    advance: number;
+    shape: Shape;
+}
+
+/** One face at one native size. */
+export interface Strike {
+    /** The height of a capital. */
+    cap: number;
+    descent: number;
+    /** Takes one of `CHARACTERS`. */
+    glyph(character: string): Glyph;
+}
+
+export interface StrikeTable extends Omit<Strike, 'glyph'> {
+    /** Base64. For each of `CHARACTERS`: w, h, x, y and advance as signed bytes, then one bit a pixel. */
+    glyphs: string;
+}
+
+const HEADER_BYTES = 5;
+
+function splitRecords(base64: string): Int8Array[] {
+    const bytes = new Int8Array(toByteArray(base64));
+    let end = 0;
+    return Array.from(CHARACTERS, () => {
+        const start = end;
+        end += HEADER_BYTES + Math.ceil((bytes[start]! * bytes[start + 1]!) / 8);
+        return bytes.subarray(start, end);
+    });
+}
+
+function decode(record: Int8Array): Glyph {
+    const [w = 0, h = 0, x = 0, y = 0, advance = 0] = record;
+    const isLit = (column: number, row: number): boolean => {
+        const at = row * w + column;
+        return ((record[HEADER_BYTES + (at >> 3)]! >> (at & 7)) & 1) === 1;
+    };
+    return { x, y, w, h, advance, shape: traceShape({ w, h }, isLit) };
+}
+
+/** Nothing is decoded until it is asked for. */
+export function openStrike({ cap, descent, glyphs }: StrikeTable): Strike {
+    let records: Int8Array[] | undefined;
+    const decoded: Record<string, Glyph> = {};
+    return {
+        cap,
+        descent,
+        glyph(character) {
+            records ??= splitRecords(glyphs);
+            return (decoded[character] ??= decode(records[CHARACTERS.indexOf(character)]!));
+        },
+    };
+}

@@ -1,0 +1,132 @@
+import { FIT } from '../../model/element';
+import { clamp } from '../../model/fields';
+import { boundedCache } from '../cache';
+
+import { drawable } from './characters';
+import { capOf, type Face, lineHeightOf, sizesOf, type TextSize } from './faces';
+import { cutShort, evened, measure, wrap } from './lines';
+import type { Lettering, Room, Stamp } from './shape';
+
+export interface TextStyle {
+    face: Face;
+    fontSize: number;
+}
+
+interface Block {
+    size: TextSize;
+    lines: string[];
+    loss: Lettering['loss'];
+}
+
+const NOTHING: Lettering = { text: '', stamps: [], loss: 'text' };
+
+/** Heights in board pixels. `span` runs from the first baseline to the last. */
+function heights({ size, lines }: Block): { above: number; pitch: number; span: number; below: number } {
+    const { strike, scale } = size;
+    const inks = lines.map((line) => measure(line.trimEnd(), strike));
+    const needed = inks.slice(1).map((ink, at) => inks[at]!.descent + ink.ascent + Math.floor(strike.cap / 6));
+    const pitch = Math.max(Math.round(strike.cap * 1.28), ...needed) * scale;
+    const [first, last] = [inks[0]!, inks[inks.length - 1]!];
+    return { above: first.ascent * scale, pitch, span: pitch * (lines.length - 1), below: last.descent * scale };
+}
+
+function isLowEnough(block: Block, room: Room): boolean {
+    if (block.lines.length * capOf(block.size) > room.h) return false;
+    const { above, span, below } = heights(block);
+    return above + span + below <= room.h;
+}
+
+function largestWhole(text: string, room: Room, sizes: readonly TextSize[], splitWords: boolean): Block | undefined {
+    for (const size of sizes) {
+        if (capOf(size) > room.h) continue;
+        const width = Math.floor(room.w / size.scale);
+        const lines = wrap(text, size.strike, width, splitWords);
+        if (!lines) continue;
+        const block: Block = { size, lines, loss: splitWords ? 'word' : 'none' };
+        if (!isLowEnough(block, room)) continue;
+        const even = { ...block, lines: evened(lines, size.strike, width) };
+        return isLowEnough(even, room) ? even : block;
+    }
+    return undefined;
+}
+
+function shortened(text: string, room: Room, size: TextSize): Block | undefined {
+    const all = wrap(text, size.strike, room.w, true) ?? [];
+    for (let count = Math.min(all.length, Math.floor(room.h / capOf(size))); count > 0; count--) {
+        const [rest = ''] = all
+            .slice(count - 1)
+            .join('')
+            .split('\n');
+        const last = cutShort(rest, size.strike, room.w);
+        if (last === null) break;
+        const block: Block = { size, lines: [...all.slice(0, count - 1), last], loss: 'text' };
+        if (isLowEnough(block, room)) return block;
+    }
+    return undefined;
+}
+
+function fitBlock(text: string, room: Room, sizes: readonly TextSize[]): Block | undefined {
+    return (
+        largestWhole(text, room, sizes, false) ??
+        largestWhole(text, room, sizes, true) ??
+        shortened(text, room, sizes[sizes.length - 1]!)
+    );
+}
+
+/** One line's glyphs in order, with its ink starting at `x`. */
+export function stampLine(line: string, { strike, scale }: TextSize, x: number, baseline: number): Stamp[] {
+    let pen = x - measure(line, strike).left * scale;
+    return Array.from(line, (character) => {
+        const glyph = strike.glyph(character);
+        const stamp = { shape: glyph.shape, x: pen + glyph.x * scale, y: baseline + glyph.y * scale, scale };
+        pen += glyph.advance * scale;
+        return stamp;
+    });
+}
+
+/** Centres the capitals, then moves them as little as keeps accents and tails inside. Peers share a baseline. */
+function place(block: Block, room: Room, peers: Block[]): Lettering {
+    const { size, lines, loss } = block;
+    const own = heights(block);
+    const level = peers.filter((peer) => peer.size === size && peer.lines.length === lines.length).map(heights);
+    const highest = Math.max(...level.map(({ above }) => above));
+    const lowest = Math.min(...level.map(({ span, below }) => room.h - span - below));
+    const centred = Math.floor((room.h - own.span + capOf(size)) / 2);
+    const baseline = clamp(clamp(centred, highest, lowest), own.above, room.h - own.span - own.below);
+    const stamps = lines.flatMap((ended, row) => {
+        const line = ended.trimEnd();
+        const x = (room.w - measure(line, size.strike).width * size.scale) >> 1;
+        return stampLine(line, size, x, baseline + row * own.pitch);
+    });
+    return { text: lines.join('').trimEnd(), stamps, loss };
+}
+
+function sizesWithin({ face, fontSize }: TextStyle): readonly TextSize[] {
+    const all = sizesOf(face);
+    if (fontSize === FIT) return all;
+    const within = all.filter((size) => lineHeightOf(size) <= fontSize);
+    return within.length > 0 ? within : all.slice(-1);
+}
+
+function setTogether(typed: readonly string[], room: Room, style: TextStyle): Lettering[] {
+    const texts = typed.map((text) => drawable(text).text);
+    const sizes = sizesWithin(style);
+    const alone = texts.map((text) => fitBlock(text, room, sizes));
+    const shared = sizes.slice(Math.max(0, ...alone.map((block) => (block ? sizes.indexOf(block.size) : 0))));
+    const blocks = alone.map((block, at) => (block?.size === shared[0] ? block : fitBlock(texts[at]!, room, shared)));
+    const peers = blocks.filter((block) => block !== undefined);
+    return blocks.map((block) => {
+        if (!block) return NOTHING;
+        const shrunk = block.loss === 'none' && style.fontSize !== FIT && block.size !== sizes[0];
+        return place(shrunk ? { ...block, loss: 'size' } : block, room, peers);
+    });
+}
+
+const recent = boundedCache<Lettering[]>(256);
+
+/**
+ * Sets each text in a box of this size, all in the largest one size that fits them: wrapped at words, centred, with
+ * line breaks kept. A word is split only if no size fits it whole, and text is cut only if the smallest size overflows.
+ */
+export const typeset = (texts: readonly string[], room: Room, style: TextStyle): Lettering[] =>
+    recent(JSON.stringify([room.w, room.h, style.face, style.fontSize, texts]), () => setTogether(texts, room, style));

@@ -1,0 +1,115 @@
+/** Rewrites the glyph tables in core/draw/fonts/ from Debian's bitmap fonts. See docs/fonts.md. */
+import { execFileSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+
+import { CHARACTERS, STAND_IN } from '../core/draw/text/characters';
+import type { FontName } from '../core/model/element';
+
+const X11_FONTS = '/usr/share/fonts/X11';
+
+const SOURCES: Record<FontName, string[]> = {
+    sans: ['08', '10', '12', '14', '18', '24'].map((points) => `75dpi/helvB${points}`),
+    serif: ['10', '12', '14', '18', '24'].map((points) => `75dpi/ncenB${points}`),
+    block: ['12n', '14b', '20b', '24b', '32b'].map((size) => `misc/ter-u${size}_unicode`),
+    tech: ['8x16', '12x24', '16x32'].map((cell) => `misc/spleen-${cell}`),
+    narrow: ['4x6', '5x7', '6x10', '6x13B', '7x14B', '10x20'].map((cell) => `misc/${cell}`),
+};
+
+/** Lit pixels as `[x, y]`, from the pen's place on the baseline, with y growing downwards. */
+type Pixel = [number, number];
+interface SourceGlyph {
+    pixels: Pixel[];
+    advance: number;
+}
+type SourceFont = Map<string, SourceGlyph>;
+
+const BDF_GLYPH =
+    /^ENCODING (\d+)\n[^]*?^DWIDTH (\d+).*\n[^]*?^BBX (\d+) (\d+) (\S+) (\S+)\n[^]*?BITMAP\n([^]*?)ENDCHAR/gm;
+
+function readFont(source: string): SourceFont {
+    const input = gunzipSync(readFileSync(`${X11_FONTS}/${source}.pcf.gz`));
+    const bdf = execFileSync('pcf2bdf', { input, encoding: 'latin1', maxBuffer: 1e8 });
+    const font: SourceFont = new Map();
+    for (const match of bdf.matchAll(BDF_GLYPH)) {
+        const [code = 0, advance = 0, , height = 0, left = 0, bottom = 0] = match.slice(1, 7).map(Number);
+        const pixels = match[7]!
+            .split('\n')
+            .flatMap((hex, row) =>
+                [...hex]
+                    .flatMap((digit) => [...parseInt(digit, 16).toString(2).padStart(4, '0')])
+                    .flatMap((bit, column): Pixel[] => (bit === '1' ? [[left + column, row - height - bottom]] : [])),
+            );
+        font.set(String.fromCodePoint(code), { pixels, advance });
+    }
+    return font;
+}
+
+function bounds({ pixels }: SourceGlyph): { left: number; top: number; width: number; height: number } {
+    if (pixels.length === 0) return { left: 0, top: 0, width: 0, height: 0 };
+    const xs = pixels.map(([x]) => x);
+    const ys = pixels.map(([, y]) => y);
+    const [left, top] = [Math.min(...xs), Math.min(...ys)];
+    return { left, top, width: Math.max(...xs) - left + 1, height: Math.max(...ys) - top + 1 };
+}
+
+const capOf = (font: SourceFont): number => bounds(font.get('H')!).height;
+
+function hollowBox(cap: number): SourceGlyph {
+    const width = Math.max(3, Math.round(cap * 0.7));
+    const stroke = Math.ceil(cap / 12);
+    const cell = Array.from({ length: width * cap }, (_, at): Pixel => [at % width, Math.floor(at / width) - cap]);
+    const pixels = cell.filter(([x, y]) => Math.min(x, width - 1 - x, y + cap, -1 - y) < stroke);
+    return { pixels, advance: width + stroke + Math.floor(cap / 9) };
+}
+
+/** The smallest fonts squash a letter to keep its macron in the cell. We have no cell, so the bar goes above. */
+function withMacron(letter: SourceGlyph): SourceGlyph {
+    const { left, top, width } = bounds(letter);
+    const bar = Array.from({ length: width }, (_, x): Pixel => [left + x, top - 2]);
+    return { ...letter, pixels: [...letter.pixels, ...bar] };
+}
+
+/** Closes up a fixed-width font's letters, so that long names fit. Digits keep their one width. */
+function closedUp(character: string, glyph: SourceGlyph, cap: number): SourceGlyph {
+    const { left, width } = bounds(glyph);
+    if (/\d/.test(character)) return glyph;
+    if (width === 0) return { ...glyph, advance: Math.ceil(glyph.advance / 2) };
+    return { pixels: glyph.pixels.map(([x, y]) => [x - left, y]), advance: width + Math.ceil(cap / 10) };
+}
+
+const SPARES = SOURCES.narrow.map(readFont);
+
+function glyphFor(character: string, font: SourceFont, cap: number): SourceGlyph {
+    if (character === STAND_IN) return hollowBox(cap);
+    const [letter = '', mark] = character.normalize('NFD');
+    if (cap < 7 && mark === '\u0304') return withMacron(font.get(letter === 'i' ? 'ı' : letter)!);
+    const spare = SPARES.findLast((each) => capOf(each) <= cap && each.has(character));
+    return font.get(character) ?? spare?.get(character) ?? font.get(letter)!;
+}
+
+/** The record that core/draw/text/strike.ts reads. */
+function encode(glyph: SourceGlyph): Buffer {
+    const { left, top, width, height } = bounds(glyph);
+    const bits = Buffer.alloc(Math.ceil((width * height) / 8));
+    for (const [x, y] of glyph.pixels) {
+        const at = (y - top) * width + x - left;
+        bits[at >> 3]! |= 1 << (at & 7);
+    }
+    return Buffer.concat([Buffer.from([width, height, left, top, glyph.advance]), bits]);
+}
+
+function table(source: string): { cap: number; descent: number; glyphs: string } {
+    const font = readFont(source);
+    const cap = capOf(font);
+    const tail = bounds(font.get('g')!);
+    const records = [...CHARACTERS].map((character) => {
+        const glyph = glyphFor(character, font, cap);
+        return encode(source.startsWith('misc/') ? closedUp(character, glyph, cap) : glyph);
+    });
+    return { cap, descent: tail.top + tail.height, glyphs: Buffer.concat(records).toString('base64') };
+}
+
+for (const [name, sources] of Object.entries(SOURCES)) {
+    writeFileSync(`core/draw/fonts/${name}.json`, `${JSON.stringify(sources.map(table), null, 4)}\n`);
+}
