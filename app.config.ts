@@ -74,7 +74,6 @@ const config: ExpoConfig = {
             },
         ],
         ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
-        ['expo-dev-client', { addGeneratedScheme: false }],
     ],
 };
 

@@ -3,46 +3,39 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { idSchema } from '../core/model/fields';
 import { type Logo, logoSchema } from '../core/model/logo';
 
-const SAVED = '.json';
-const DRAFT = '.draft';
+const ENDING = '.json';
 
 const folder = (): Directory => new Directory(Paths.document, 'logos');
 
-const fileOf = (id: string, ending: string): File => new File(folder(), idSchema.parse(id) + ending);
+const fileOf = (id: string): File => new File(folder(), idSchema.parse(id) + ENDING);
 
 /** Rejects if the logo was not saved. It takes its name only once it is whole, so a kill leaves no torn logo. */
 export async function saveLogo(id: string, logo: Logo): Promise<void> {
-    const draft = fileOf(id, DRAFT);
     const text = JSON.stringify(logo);
     // Moving over a file deletes it first, so a logo that is already here is left alone.
     if (JSON.stringify(await loadLogo(id)) === text) return;
     folder().create({ idempotent: true, intermediates: true });
+    // Nothing is awaited from here on, so all saves can share one draft.
+    const draft = new File(folder(), 'draft');
     draft.create({ overwrite: true });
     draft.write(text);
-    draft.moveSync(fileOf(id, SAVED), { overwrite: true });
+    draft.moveSync(fileOf(id), { overwrite: true });
 }
 
 /** Undefined if the logo is missing or damaged. */
 export async function loadLogo(id: string): Promise<Logo | undefined> {
     try {
-        return logoSchema.parse(JSON.parse(await fileOf(id, SAVED).text()));
+        return logoSchema.parse(JSON.parse(await fileOf(id).text()));
     } catch {
         return undefined;
     }
 }
 
-/** Every id that takes up room, a save that was cut short included, so that cleaning up leaves nothing. */
 export async function listLogos(): Promise<string[]> {
-    const ids = folder().exists
-        ? folder()
-              .list()
-              .map(({ name }) => name.replace(/\.\w+$/, ''))
-        : [];
-    return [...new Set(ids)].filter((id) => idSchema.safeParse(id).success);
+    const files = folder().exists ? folder().list() : [];
+    return files.filter(({ name }) => name.endsWith(ENDING)).map(({ name }) => name.slice(0, -ENDING.length));
 }
 
 export async function deleteLogos(ids: readonly string[]): Promise<void> {
-    for (const file of ids.flatMap((id) => [fileOf(id, SAVED), fileOf(id, DRAFT)])) {
-        if (file.exists) file.delete();
-    }
+    for (const file of ids.map(fileOf)) if (file.exists) file.delete();
 }

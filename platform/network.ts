@@ -48,6 +48,4 @@ export const preferWifi: (on: boolean) => void = wifiBinding(NativeModules.WifiM
 export const servingAddress = (): { host: string; port: number } | null => null;
 
 /** Opens the system's page of permissions for this app, where there is one. */
-export const openAppSettings: (() => void) | null = () => {
-    Linking.openSettings().catch(() => {});
-};
+export const openAppSettings: (() => void) | null = () => void Linking.openSettings();

@@ -1,0 +1,51 @@
+import { clamp, type Size } from '../model/fields';
+import { LIMITS } from '../model/limits';
+import type { Logo } from '../model/logo';
+
+import type { Bitmap } from './bitmap';
+import { bitmapToLogo } from './palette';
+import { resample } from './resample';
+
+/** Where a picture lies under a board-shaped frame. */
+export interface Crop {
+    /** At 1 the whole picture just fits the frame. */
+    zoom: number;
+    /** How far the picture's centre is right of and below the frame's, in the frame's pixels. */
+    x: number;
+    y: number;
+}
+
+export const WHOLE_PICTURE: Crop = { zoom: 1, x: 0, y: 0 };
+
+export const MAX_ZOOM = 8;
+
+/** The frame's pixels for each of the picture's. */
+const scaleOf = (zoom: number, bitmap: Bitmap, frame: Size): number =>
+    zoom * Math.min(frame.widthPx / bitmap.width, frame.heightPx / bitmap.height);
+
+/** The nearest crop that wastes none of the frame: the picture pans only as far as it overhangs. */
+export function clampCrop(crop: Crop, bitmap: Bitmap, frame: Size): Crop {
+    const zoom = clamp(crop.zoom, WHOLE_PICTURE.zoom, MAX_ZOOM);
+    const scale = scaleOf(zoom, bitmap, frame);
+    const pan = (wanted: number, pictureSide: number, frameSide: number): number => {
+        const overhang = (pictureSide * scale - frameSide) / 2;
+        return overhang > 0 ? clamp(wanted, -overhang, overhang) : 0;
+    };
+    return { zoom, x: pan(crop.x, bitmap.width, frame.widthPx), y: pan(crop.y, bitmap.height, frame.heightPx) };
+}
+
+/**
+ * The part of the frame that the picture covers, never stretched, with a pixel for each of the frame's unless that is
+ * more than a logo may have. The first crop of a bitmap reads all of it, and later ones are quick: don't change it.
+ */
+export function cropToLogo(bitmap: Bitmap, crop: Crop, frame: Size): Logo {
+    const { zoom, x, y } = clampCrop(crop, bitmap, frame);
+    const scale = scaleOf(zoom, bitmap, frame);
+    const width = Math.min(bitmap.width, frame.widthPx / scale);
+    const height = Math.min(bitmap.height, frame.heightPx / scale);
+    const left = (bitmap.width - width) / 2 - x / scale;
+    const top = (bitmap.height - height) / 2 - y / scale;
+    const logoScale = Math.min(scale, LIMITS.logoSide / Math.max(width, height));
+    const pixelsFor = (side: number): number => Math.max(1, Math.round(side * logoScale));
+    return bitmapToLogo(resample(bitmap, { left, top, width, height }, pixelsFor(width), pixelsFor(height)));
+}

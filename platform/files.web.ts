@@ -1,0 +1,16 @@
+import { withChosenFile } from './chosenFile';
+import type * as Phone from './files';
+
+/** Safari reads a download's address only after the user has agreed to it. */
+const DOWNLOAD_MS = 60_000;
+
+export const shareTextFile: typeof Phone.shareTextFile = async (name, text, mimeType) => {
+    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
+};
+
+export const pickTextFile: typeof Phone.pickTextFile = (maxBytes) =>
+    withChosenFile<Phone.PickedText>('*/*', async (file) =>
+        file.size > maxBytes ? { tooLarge: true } : { text: await file.text() },
+    );

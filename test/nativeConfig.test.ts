@@ -1,0 +1,102 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+
+function ask(tool, ...words) {
+    const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+    const options = { cwd: join(__dirname, '..'), env };
+    return JSON.parse(execFileSync(process.execPath, [require.resolve(tool), ...words, '--json'], options));
+}
+
+const { ios, android } = ask('expo/bin/cli', 'config', '--type', 'introspect')._internal.modResults;
+
+describe('the generated Info.plist', () => {
+    const { infoPlist } = ios;
+
+    test('explains the local network and photos in the app’s own words, and asks for nothing else', () => {
+        expect(
+            Object.entries(infoPlist)
+                .filter(([key]) => key.endsWith('UsageDescription'))
+                .sort(),
+        ).toEqual([
+            ['NSLocalNetworkUsageDescription', expect.stringContaining('board')],
+            ['NSPhotoLibraryUsageDescription', expect.stringContaining('logo')],
+        ]);
+    });
+
+    test('allows plain connections on the local network alone', () => {
+        expect(infoPlist.NSAppTransportSecurity).toEqual({
+            NSAllowsArbitraryLoads: false,
+            NSAllowsLocalNetworking: true,
+        });
+    });
+
+    test('has no background modes, entitlements or updates', () => {
+        expect(infoPlist.UIBackgroundModes).toBeUndefined();
+        expect(ios.entitlements).toEqual({});
+        expect(ios.expoPlist.EXUpdatesEnabled).toBe(false);
+    });
+
+    test('turns every way and follows light and dark', () => {
+        expect(infoPlist.CFBundleDisplayName).toBe('LED Scoreboard');
+        expect(infoPlist.UISupportedInterfaceOrientations).toHaveLength(4);
+        expect(infoPlist.UIUserInterfaceStyle).toBe('Automatic');
+    });
+});
+
+describe('the generated Android manifest', () => {
+    const { manifest } = android.manifest;
+    const [application] = manifest.application;
+    const permissions = (marked) =>
+        manifest['uses-permission']
+            .filter(({ $ }) => $['tools:node'] === marked)
+            .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+            .sort();
+
+    test('asks only for the network, sound and vibration', () => {
+        expect(permissions(undefined)).toEqual(['INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE']);
+    });
+
+    test.each([
+        'CAMERA',
+        'RECORD_AUDIO',
+        'ACCESS_FINE_LOCATION',
+        'ACCESS_COARSE_LOCATION',
+        'SYSTEM_ALERT_WINDOW',
+        'READ_EXTERNAL_STORAGE',
+    ])('keeps any library from adding %s', (name) => {
+        expect(permissions('remove')).toContain(name);
+    });
+
+    test('allows ws:// and copies no data off the device', () => {
+        expect(application.$).toMatchObject({
+            'android:usesCleartextTraffic': 'true',
+            'android:allowBackup': 'false',
+            'android:dataExtractionRules': '@xml/nothing_extracted',
+        });
+    });
+
+    test('has no services or updates', () => {
+        expect(application.service ?? []).toEqual([]);
+        expect(application['meta-data']).toContainEqual({
+            $: { 'android:name': 'expo.modules.updates.ENABLED', 'android:value': 'false' },
+        });
+    });
+
+    test('turns every way and follows light and dark', () => {
+        expect(application.activity[0].$['android:screenOrientation']).toBe('unspecified');
+        expect(android.strings.resources.string).toContainEqual(
+            expect.objectContaining({
+                $: expect.objectContaining({ name: 'expo_system_ui_user_interface_style' }),
+                _: 'automatic',
+            }),
+        );
+    });
+});
+
+test.each([
+    ['android', true],
+    ['ios', false],
+])('that the Wi-Fi library is linked on %s is %s', (platform, linked) => {
+    const { dependencies } = ask('expo/bin/autolinking', 'react-native-config', '--platform', platform);
+    expect('react-native-wifi-reborn' in dependencies).toBe(linked);
+});
