@@ -1,7 +1,14 @@
 import { join } from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withDangerousMod, XML } from 'expo/config-plugins';
+import {
+    AndroidConfig,
+    type ConfigPlugin,
+    withAndroidManifest,
+    withAndroidStyles,
+    withDangerousMod,
+    XML,
+} from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -29,6 +36,17 @@ const withNothingExtracted: ConfigPlugin = (config) => {
         return mod;
     });
 };
+
+/** Opens on the plain light or dark ground, in place of the template's placeholder picture. */
+const withPlainLaunch: ConfigPlugin = (config) =>
+    withAndroidStyles(config, (mod) => {
+        mod.modResults = AndroidConfig.Styles.removeStylesItem({
+            xml: mod.modResults,
+            parent: { name: 'Theme.App.SplashScreen' },
+            name: 'android:windowBackground',
+        });
+        return mod;
+    });
 
 const config: ExpoConfig = {
     name: NAME,
@@ -77,4 +95,4 @@ const config: ExpoConfig = {
     ],
 };
 
-export default withNothingExtracted(config);
+export default withPlainLaunch(withNothingExtracted(config));

@@ -4,25 +4,29 @@ import { prepareSiren, soundSiren } from './siren';
 
 const settle = () => new Promise((done) => setTimeout(done));
 
-test('the siren recovers from a failed load, then loops on one player through the mute switch', async () => {
+async function playingAfter(...switches) {
+    switches.forEach((on) => soundSiren(on));
+    await settle();
+    return createAudioPlayer.mock.results.map(({ value }) => value).filter(({ playing }) => playing);
+}
+
+afterEach(() => playingAfter(false));
+
+test('after a failed load the siren still sounds, looping and through the mute switch', async () => {
     setAudioModeAsync.mockRejectedValueOnce(new Error('In a call'));
     prepareSiren();
     await settle();
-
-    soundSiren(true);
-    soundSiren(false);
-    await settle();
-    const player = createAudioPlayer.mock.results[0].value;
-    expect(player.playing).toBe(false);
-
-    soundSiren(true);
-    soundSiren(true);
-    await settle();
-    expect(player).toMatchObject({ playing: true, loop: true });
+    expect(await playingAfter(true)).toMatchObject([{ loop: true }]);
     expect(setAudioModeAsync.mock.lastCall[0].playsInSilentMode).toBe(true);
+});
 
-    soundSiren(false);
-    await settle();
-    expect(player.playing).toBe(false);
-    expect(createAudioPlayer).toHaveBeenCalledTimes(1);
+test('the last word wins, however quickly the words come', async () => {
+    expect(await playingAfter(true, false, true, false)).toHaveLength(0);
+    expect(await playingAfter(true, false, true, true)).toHaveLength(1);
+});
+
+test('a blast that has ended leaves nothing for the system to resume', async () => {
+    const [used] = await playingAfter(true);
+    await playingAfter(false);
+    expect(used.remove).toHaveBeenCalled();
 });

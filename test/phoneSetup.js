@@ -25,7 +25,8 @@ jest.mock('expo-audio', () => ({
         pause() {
             this.playing = false;
         },
-        seekTo: async () => {},
+        remove: jest.fn(),
+        release: jest.fn(),
     })),
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -1,5 +1,5 @@
 import { toByteArray } from 'base64-js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { logoSchema } from '../model/logo';
 
@@ -83,9 +83,9 @@ test.each([
 ])('a %s blend stays smooth', (_, colourAt) => {
     const blend = picture(256, 16, colourAt);
     const logo = cropToLogo(blend, WHOLE_PICTURE, { widthPx: 256, heightPx: 16 });
-    const errors = coloursOf(logo)
-        .flatMap(channelsOf)
-        .map((level, at) => Math.abs(level - blend.rgba[at]));
+    const overBlack = (rgba, at) => (at % 4 === 3 ? rgba[at] : (rgba[at] * rgba[at | 3]) / 255);
+    const shown = coloursOf(logo).flatMap(channelsOf);
+    const errors = shown.map((_, at) => Math.abs(overBlack(shown, at) - overBlack(blend.rgba, at)));
     expect(Math.max(...errors)).toBeLessThanOrEqual(6);
 });
 
