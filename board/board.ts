@@ -1,0 +1,83 @@
+import type { Machine } from '../core/engine/machine';
+import type { BoardInfo } from '../core/model/board';
+import type { Command, Query } from '../core/protocol/commands';
+import type { Status } from '../core/protocol/status';
+
+import type { Saver } from './disk/saver';
+import type { StateStore } from './disk/stateStore';
+import { FrameLoop } from './frameLoop';
+import type { Output } from './outputs/output';
+import { messageOf, warn } from './problem';
+import type { WallClock } from './time';
+
+/** How often a running program's progress and the counts of plays are saved. */
+const PROGRESS_MS = 10_000;
+
+interface Makings {
+    info: BoardInfo;
+    machine: Machine;
+    clock: WallClock;
+    store: StateStore;
+    identitySaver: Saver;
+    outputs: Output[];
+}
+
+/** A running board. It draws first, then tells the phones, then saves. */
+export class Board {
+    readonly info: BoardInfo;
+    readonly frames: FrameLoop;
+    /** Called whenever the status may have changed. */
+    onStatus: () => void = () => undefined;
+    private readonly machine: Machine;
+    private readonly clock: WallClock;
+    private readonly store: StateStore;
+    private readonly savers: Saver[];
+
+    constructor({ info, machine, clock, store, identitySaver, outputs }: Makings) {
+        this.info = info;
+        this.machine = machine;
+        this.clock = clock;
+        this.store = store;
+        this.savers = [store.state, store.logos, identitySaver];
+        for (const saver of this.savers) saver.onChange = () => this.reportSave(saver);
+        this.frames = new FrameLoop(machine, info, clock, outputs, ({ top }, before) => {
+            this.onStatus();
+            // An ad break or a program has ended, or begun, and a power cut must not undo that.
+            if (top !== before.top) void store.state.save();
+        });
+        setInterval(() => void store.state.save(), PROGRESS_MS).unref();
+    }
+
+    status(inControl: boolean): Status {
+        return { ...this.frames.showing.status, inControl, saveFailed: this.savers.some(({ failure }) => failure) };
+    }
+
+    answer(query: Query): unknown {
+        return this.machine.run(query, this.clock.now());
+    }
+
+    /** The command has taken effect, and its frame has left, by the time this returns. It resolves after the save. */
+    async carryOut(command: Command): Promise<unknown> {
+        const result = this.machine.run(command, this.clock.now());
+        if (command.type === 'missingLogos') return result;
+        if (command.type === 'logo') return this.store.logos.save();
+        this.frames.refresh();
+        return this.store.state.save();
+    }
+
+    setTime(epochMs: number, zone: string): void {
+        this.clock.set(epochMs);
+        this.machine.state = { ...this.machine.state, zone };
+        this.frames.refresh();
+        void this.store.state.save();
+    }
+
+    async stop(): Promise<void> {
+        await Promise.all([this.frames.stop(), ...this.savers.map((saver) => saver.save())]);
+    }
+
+    private reportSave({ failure }: Saver): void {
+        warn(failure ? `Cannot save (${messageOf(failure)}). Still trying` : 'Saving works again');
+        this.onStatus();
+    }
+}

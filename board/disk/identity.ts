@@ -1,0 +1,69 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import * as z from 'zod';
+
+import { idSchema } from '../../core/model/fields';
+import { pairingCodeSchema } from '../../core/protocol/messages';
+import { warn } from '../problem';
+
+import { readRecord, writeRecord } from './records';
+import { Saver } from './saver';
+
+/** Written in this order, so the first sound one is the latest. */
+const COPIES = ['identity.jsonl', 'identity-copy.jsonl'];
+
+const identitySchema = z.object({
+    id: idSchema,
+    code: pairingCodeSchema,
+    /** A phone is known by the hash of its key. The one that has been away longest is first. */
+    phones: z.array(z.string()),
+    controller: z.string().nullable(),
+    wrongGuesses: z.int().min(0),
+    /** Whether the wait after the last wrong guess is still to be served. */
+    waiting: z.boolean(),
+});
+/** Who a board is and whom it trusts. It is kept apart from what the board shows. */
+export type Identity = z.infer<typeof identitySchema>;
+
+export interface StoredIdentity {
+    /** Change it in place, then save. */
+    identity: Identity;
+    saver: Saver;
+}
+
+export const newCode = (): Pick<Identity, 'code' | 'wrongGuesses' | 'waiting'> => ({
+    code: String(randomInt(1_000_000)).padStart(6, '0'),
+    wrongGuesses: 0,
+    waiting: false,
+});
+
+const readCopies = (folder: string): Promise<(Identity | undefined)[]> =>
+    Promise.all(COPIES.map((name) => readRecord(join(folder, name), identitySchema)));
+
+export const readIdentity = async (folder: string): Promise<Identity | undefined> =>
+    (await readCopies(folder)).find(Boolean);
+
+/** Mends a damaged copy from the other, or makes a new identity. Throws if a new one cannot be saved. */
+export async function openIdentity(folder: string): Promise<StoredIdentity> {
+    const copies = await readCopies(folder);
+    const saved = copies.find(Boolean);
+    if (!saved && COPIES.some((name) => existsSync(join(folder, name)))) {
+        warn('Both copies of this board’s identity are damaged, so it starts as a new board. Pair your phones again');
+    }
+    const identity = saved ?? identitySchema.parse({ id: randomUUID(), ...newCode(), phones: [], controller: null });
+    const onDisk: (string | undefined)[] = copies.map((copy) => JSON.stringify(copy));
+    const saver = new Saver(async () => {
+        const json = JSON.stringify(identity);
+        for (const [index, name] of COPIES.entries()) {
+            if (onDisk[index] === json) continue;
+            onDisk[index] = undefined;
+            await writeRecord(join(folder, name), json);
+            onDisk[index] = json;
+        }
+    });
+    await saver.save();
+    if (!saved && saver.failure) throw saver.failure;
+    return { identity, saver };
+}

@@ -1,0 +1,64 @@
+/** The script of `/display`. It gets pixels and never words, so nothing that a user typed can become markup. */
+import { FEED, FEED_PATH } from './feed';
+import { sirenSwitch } from './siren';
+
+/** The board repeats a still picture twice a second. */
+const LOST_AFTER_MS = 3000;
+const RECONNECT_MS = 1000;
+
+const options = new URLSearchParams(location.search);
+const canvas = document.querySelector('canvas')!;
+const context = canvas.getContext('2d', { alpha: false })!;
+const setSiren = options.has('mute') ? undefined : sirenSwitch();
+let image: ImageData | undefined;
+
+function resize(width: number, height: number): ImageData {
+    Object.assign(canvas, { width, height });
+    if (options.has('pin')) {
+        canvas.style.width = `${width / devicePixelRatio}px`;
+        canvas.style.height = `${height / devicePixelRatio}px`;
+    }
+    return new ImageData(new Uint8ClampedArray(width * height * 4).fill(255), width, height);
+}
+
+function show(message: ArrayBuffer): void {
+    const header = new DataView(message);
+    setSiren?.(header.getUint8(FEED.siren) === 1);
+    const rgb = new Uint8Array(message, FEED.pixels);
+    if (rgb.length === 0) return;
+    const { data } = (image ??= resize(header.getUint16(FEED.width), header.getUint16(FEED.height)));
+    for (let from = 0, to = 0; from < rgb.length; from += 3, to += 4) {
+        data[to] = rgb[from]!;
+        data[to + 1] = rgb[from + 1]!;
+        data[to + 2] = rgb[from + 2]!;
+    }
+    context.putImageData(image, 0, 0);
+}
+
+function connect(): void {
+    const socket = new WebSocket(`ws://${location.host}${FEED_PATH}`);
+    let silence = setTimeout(lose, LOST_AFTER_MS);
+
+    /** Black is better than a score that may be out of date. */
+    function lose(): void {
+        clearTimeout(silence);
+        socket.onmessage = socket.onclose = null;
+        socket.close();
+        image = undefined;
+        context.clearRect(0, 0, canvas.width, canvas.height);
+        setSiren?.(false);
+        setTimeout(connect, RECONNECT_MS);
+    }
+
+    socket.binaryType = 'arraybuffer';
+    socket.onclose = lose;
+    socket.onmessage = ({ data }: MessageEvent<ArrayBuffer>) => {
+        clearTimeout(silence);
+        silence = setTimeout(lose, LOST_AFTER_MS);
+        socket.send('');
+        show(data);
+    };
+}
+
+addEventListener('dblclick', () => void document.documentElement.requestFullscreen());
+connect();

@@ -1,0 +1,92 @@
+import { type Frame, paint } from '../core/draw/paint';
+import { arrange, type Picture } from '../core/draw/picture';
+import type { Machine } from '../core/engine/machine';
+import type { Showing } from '../core/engine/showing';
+import type { Panel } from '../core/model/board';
+import type { EngineStatus } from '../core/protocol/status';
+
+import { dim } from './dim';
+import type { Output } from './outputs/output';
+import { monotonic, type WallClock } from './time';
+
+/** Falcon Player gives up on a sender after a second of silence. */
+const REPEAT_MS = 500;
+
+/** Keeps the outputs showing what the machine shows. It sleeps until the picture changes or is due to be repeated. */
+export class FrameLoop {
+    showing: Showing;
+    private picture: Picture;
+    private readonly black: Frame;
+    private frame: Frame;
+    private repeatAt = 0;
+    private timer: NodeJS.Timeout | undefined;
+    private isStopped = false;
+
+    /** Nothing is sent until the first `refresh`. `afterLook` hears of each new status, once its frame has left. */
+    constructor(
+        private readonly machine: Machine,
+        private readonly panel: Panel,
+        private readonly clock: WallClock,
+        private readonly outputs: Output[],
+        private readonly afterLook: (status: EngineStatus, before: EngineStatus) => void,
+    ) {
+        this.showing = machine.look(clock.now());
+        this.picture = arrange({ kind: 'blank' }, panel, 0);
+        this.frame = this.black = paint(this.picture, panel, () => undefined);
+    }
+
+    /** Looks at the machine again, and has sent the new frame when it returns. */
+    refresh(): void {
+        const before = this.showing.status;
+        const now = this.clock.now();
+        this.showing = this.machine.look(now);
+        this.draw(now.mono);
+        this.afterLook(this.showing.status, before);
+    }
+
+    /** The answer of `/api/showing`. */
+    inWords(): object {
+        const { top, power, brightness } = this.showing.status;
+        const items = this.picture.items.map(({ kind, text, x, y, w, h }) => ({ kind, text, x, y, w, h }));
+        return { scene: top, power, brightness, items };
+    }
+
+    /** Leaves every output black. */
+    async stop(): Promise<void> {
+        if (this.isStopped) return;
+        this.isStopped = true;
+        clearTimeout(this.timer);
+        for (const output of this.outputs) output.show(this.black, false);
+        await Promise.all(this.outputs.map((output) => output.close()));
+    }
+
+    private draw(now: number): void {
+        const { slide, power, brightness } = this.showing.status;
+        this.picture = arrange(slide, this.panel, now);
+        const logos = this.machine.logos;
+        this.frame = power ? dim(paint(this.picture, this.panel, logos.get.bind(logos)), brightness) : this.black;
+        this.send(now);
+    }
+
+    private send(now: number): void {
+        if (this.isStopped) return;
+        for (const output of this.outputs) output.show(this.frame, this.showing.siren);
+        this.repeatAt = now + REPEAT_MS;
+        this.sleep();
+    }
+
+    /** The deadlines are instants and not delays, so one late frame does not make the next one late. */
+    private sleep(): void {
+        clearTimeout(this.timer);
+        const deadline = Math.min(this.showing.changesAt, this.picture.changesAt, this.repeatAt);
+        this.timer = setTimeout(() => this.wake(), Math.max(1, Math.ceil(deadline) - monotonic()));
+    }
+
+    private wake(): void {
+        const now = monotonic();
+        if (now >= this.showing.changesAt) this.refresh();
+        else if (now >= this.picture.changesAt) this.draw(now);
+        else if (now >= this.repeatAt) this.send(now);
+        else this.sleep();
+    }
+}

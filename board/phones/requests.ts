@@ -1,0 +1,30 @@
+/** Reads what a peer sent. Each function throws a `Refusal` that says what is wrong with it. */
+import * as z from 'zod';
+
+import { PROTOCOL_VERSION } from '../../core/protocol/limits';
+import { type Request, requestSchema } from '../../core/protocol/messages';
+import { Refusal } from '../../core/protocol/refusal';
+
+/** The one part of a hello that every version of the protocol keeps. */
+const anyHelloSchema = z.object({ type: z.literal('hello'), protocol: z.int() });
+
+export function readJson(text: string): unknown {
+    try {
+        return JSON.parse(text);
+    } catch {
+        throw new Refusal('badMessage', 'The message is not JSON');
+    }
+}
+
+export function readRequest(json: unknown): Request {
+    const { data, error } = requestSchema.safeParse(json);
+    if (data && data.type !== 'hello') return data;
+    const protocol = anyHelloSchema.safeParse(json).data?.protocol ?? PROTOCOL_VERSION;
+    if (protocol > PROTOCOL_VERSION)
+        throw new Refusal('protocol', 'This board is older than the app. Update the board');
+    if (protocol < PROTOCOL_VERSION) throw new Refusal('protocol', 'This app is older than the board. Update the app');
+    if (data) return data;
+    const [issue] = error.issues;
+    const fault = `${issue?.path.join('.') || 'request'}: ${issue?.message}`.slice(0, 200);
+    throw new Refusal('badMessage', `The board cannot read this (${fault})`);
+}

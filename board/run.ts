@@ -1,0 +1,66 @@
+import type { AddressInfo } from 'node:net';
+
+import { SOCKET_PATH } from '../core/protocol/messages';
+
+import { appAddresses } from './addresses';
+import { Board } from './board';
+import { claimFolder } from './disk/folder';
+import { openIdentity } from './disk/identity';
+import { restore } from './disk/restore';
+import { StateStore } from './disk/stateStore';
+import { FEED_PATH } from './display/feed';
+import { Viewers } from './display/viewers';
+import type { Flags } from './flags';
+import { UdpOutput } from './outputs/udpOutput';
+import { Pairing } from './phones/pairing';
+import { Phones } from './phones/phones';
+import { printCode } from './tasks';
+import { WallClock } from './time';
+import { pages } from './web/pages';
+import { listen, webServer } from './web/server';
+
+/** How long a shutdown waits for a disk or an output that has hung. */
+const SHUTDOWN_MS = 5000;
+
+/** Starts a board, which runs until the process is told to stop. */
+export async function runBoard(flags: Flags, appFolder: string): Promise<void> {
+    await claimFolder(flags.data);
+    const clock = new WallClock(flags.trustClock);
+    const restored = await restore(flags.data, clock);
+    const stored = await openIdentity(flags.data);
+    const store = new StateStore(flags.data, restored);
+    const viewers = new Viewers();
+    const board = new Board({
+        info: { id: stored.identity.id, name: flags.name, ...flags.panel },
+        machine: restored.machine,
+        clock,
+        store,
+        identitySaver: stored.saver,
+        outputs: [...flags.outputs.map((address) => new UdpOutput(address)), viewers],
+    });
+    await store.state.save();
+
+    const phones = new Phones(board, new Pairing(stored));
+    const sockets = new Map([
+        [SOCKET_PATH, phones.admit.bind(phones)],
+        [FEED_PATH, viewers.admit.bind(viewers)],
+    ]);
+    const server = webServer(pages(board, appFolder), sockets);
+    await listen(server, flags.port, flags.host);
+    board.frames.refresh();
+
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+        process.on(signal, () => {
+            setTimeout(() => process.exit(1), SHUTDOWN_MS);
+            void board.stop().then(() => process.exit(0));
+        });
+    }
+
+    const { widthPx, heightPx, colourType } = flags.panel;
+    const [first, ...others] = appAddresses(server.address() as AddressInfo);
+    console.log(`${flags.name}: ${widthPx}x${heightPx}, ${colourType === 'red' ? 'red only' : 'full colour'}`);
+    for (const { url } of flags.outputs) console.log(`Sending to ${url}`);
+    console.log([`Open the app at ${first}`, ...others].join('\n             or '));
+    console.log(`The picture is at ${first}/display`);
+    printCode(stored.identity);
+}

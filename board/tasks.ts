@@ -1,0 +1,26 @@
+/** What the program does in place of running a board. */
+import { version } from '../package.json';
+
+import { claimFolder } from './disk/folder';
+import { type Identity, newCode, openIdentity, readIdentity } from './disk/identity';
+import { HELP, type Task } from './flags';
+import { Problem } from './problem';
+
+export const printCode = ({ code }: Identity): void => console.log(`Pairing code: ${code}`);
+
+export async function runTask(task: Task, folder: string): Promise<void> {
+    if (task === 'help') return console.log(HELP);
+    if (task === 'version') return console.log(version);
+    // A code for the wrong folder would mislead, so none is made up.
+    const saved = await readIdentity(folder);
+    if (!saved) throw new Problem(`No board has run in ${folder}. Name the board’s folder with --data`);
+    if (task === 'show-code') return printCode(saved);
+
+    await claimFolder(folder);
+    const { identity, saver } = await openIdentity(folder);
+    Object.assign(identity, newCode(), task === 'forget-phones' && { phones: [], controller: null });
+    await saver.save();
+    if (saver.failure) throw saver.failure;
+    if (task === 'forget-phones') console.log('No phone is paired. The next one to add this board needs no code.');
+    printCode(identity);
+}

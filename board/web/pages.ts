@@ -1,0 +1,43 @@
+import type { RequestListener } from 'node:http';
+
+import { PROTOCOL_VERSION } from '../../core/protocol/limits';
+import type { Board } from '../board';
+import { DISPLAY_PAGE } from '../display/html';
+
+import { appFiles } from './appFiles';
+import { isLocalRequest } from './local';
+
+export const pathOf = (url = '/'): string => url.replace(/\/?(\?.*)?$/, '') || '/';
+
+/** Answers a board's HTTP requests. None of them changes anything. */
+export function pages(board: Board, appFolder: string): RequestListener {
+    const serveApp = appFiles(appFolder);
+    return (request, response) => {
+        const reply = (status: number, type: string, body: string): void => {
+            response.writeHead(status, { 'Content-Type': `${type}; charset=utf-8`, 'Cache-Control': 'no-store' });
+            response.end(body);
+        };
+        const refuse = (status: number, line: string): void => reply(status, 'text/plain', `${line}\n`);
+        const json = (value: unknown): void => {
+            if (request.headers.origin) response.setHeader('Access-Control-Allow-Origin', request.headers.origin);
+            reply(200, 'application/json', JSON.stringify(value));
+        };
+
+        response.setHeader('X-Content-Type-Options', 'nosniff');
+        if (!isLocalRequest(request)) return refuse(403, 'Open this board by its local address or its .local name.');
+        if (request.method !== 'GET' && request.method !== 'HEAD') {
+            response.setHeader('Allow', 'GET, HEAD');
+            return refuse(405, 'This board only answers GET.');
+        }
+        const path = pathOf(request.url);
+        if (path === '/api/board') return json({ ...board.info, protocol: PROTOCOL_VERSION });
+        if (path === '/api/showing') return json(board.frames.inWords());
+        if (path.startsWith('/api/')) return refuse(404, 'Not found.');
+        if (path === '/display') return reply(200, 'text/html', DISPLAY_PAGE);
+        // Another site could otherwise frame the app, with its key, and steer the user's taps.
+        response.setHeader('X-Frame-Options', 'SAMEORIGIN');
+        serveApp(path, request, response, () =>
+            refuse(404, path === '/' ? 'The app is not built. Run npm run build.' : 'Not found.'),
+        );
+    };
+}

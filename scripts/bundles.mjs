@@ -1,0 +1,74 @@
+/** Builds the board program and the app's web build into `dist/`, each only if its sources have changed. */
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+
+import { ROOT, tool } from './project.mjs';
+
+const DIST = join(ROOT, 'dist');
+export const BOARD_PROGRAM = join(DIST, 'led-scoreboard.js');
+
+const COMMON_SOURCES = ['core', 'package.json', 'package-lock.json', 'tsconfig.json', 'scripts/bundles.mjs'];
+const APP_FOLDERS = ['src', 'redux', 'link', 'platform', 'assets', 'public'];
+const APP_FILES = ['App.tsx', 'index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js'];
+
+function filesIn(path) {
+    if (!existsSync(path)) return [];
+    return statSync(path).isFile() ? [path] : readdirSync(path).flatMap((name) => filesIn(join(path, name)));
+}
+
+/** `make` writes to a scratch path, so that a board that is starting never finds half a build. */
+async function refresh(name, sources, make) {
+    const hash = createHash('sha256');
+    const files = [...COMMON_SOURCES, ...sources].flatMap((source) => filesIn(join(ROOT, source)));
+    for (const file of files.filter((path) => !/\.test\.tsx?$/.test(path)))
+        hash.update(file).update(readFileSync(file));
+    const digest = hash.digest('hex');
+    const [target, stamp, scratch] = [name, `.${name}.built`, `.${name}.${process.pid}`].map((file) =>
+        join(DIST, file),
+    );
+    if (existsSync(target) && existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
+
+    mkdirSync(DIST, { recursive: true });
+    await make(scratch);
+    if (statSync(scratch).isDirectory()) rmSync(target, { recursive: true, force: true });
+    renameSync(scratch, target);
+    writeFileSync(stamp, digest);
+}
+
+export const buildBoard = () =>
+    refresh('led-scoreboard.js', ['board'], async (path) => {
+        const { build } = await import('esbuild');
+        const bundle = async (entry, options) => {
+            const settings = { absWorkingDir: ROOT, entryPoints: [entry], bundle: true, write: false, ...options };
+            return (await build(settings)).outputFiles[0].text;
+        };
+        const displayScript = await bundle('board/display/page.ts', { minify: true, target: 'es2018' });
+        const program = await bundle('board/main.ts', {
+            platform: 'node',
+            target: 'node20',
+            banner: { js: '#!/usr/bin/env node' },
+            define: { DISPLAY_SCRIPT: JSON.stringify(displayScript) },
+            // Native helpers that `ws` does without.
+            external: ['bufferutil', 'utf-8-validate'],
+        });
+        writeFileSync(path, program, { mode: 0o755 });
+    });
+
+export const expo = (args) => tool('expo', args, { env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' } });
+
+export const buildWeb = () =>
+    refresh('web', [...APP_FOLDERS, ...APP_FILES], (folder) => {
+        expo(['export', '--platform', 'web', '--output-dir', folder]);
+        for (const file of filesIn(folder).filter((path) => /\.(js|css|html|json|svg|ttf|wav|ico)$/.test(path))) {
+            const bytes = readFileSync(file);
+            writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+            writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+        }
+    });
+
+export async function buildAll() {
+    await buildBoard();
+    await buildWeb();
+}
