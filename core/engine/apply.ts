@@ -13,14 +13,17 @@ import { type BoardState, type Notice, type Now, type Overlay, type Scene, scene
 export type StateCommand = Exclude<Command, { type: 'missingLogos' | 'logo' }>;
 
 const REMEMBERED_WISHES = 16;
+/** A link that is slower than this has been dropped, so an older `readAt` is the phone's mistake. */
+const LONGEST_DELAY_MS = 10_000;
 
 function withGame(state: BoardState, command: Extract<Command, { type: 'game' }>, now: number): BoardState {
-    const { game, writer, correct } = command;
+    const { game, writer, readAt = now, correct } = command;
     const held = state.game?.id === game.id && state.game.writer === writer ? state.game : null;
     if (held && game.rev < held.rev) return state;
     // A reading is anchored once, so a score that arrives late never moves the clock.
     const keepsClocks = held && held.clockRev === game.clockRev && !held.clockLost && !correct;
-    return { ...state, game: { ...(keepsClocks ? { ...game, ...clocksOf(held) } : shifted(game, now)), writer } };
+    const anchor = Math.abs(now - readAt) <= LONGEST_DELAY_MS ? Math.min(readAt, now) : now;
+    return { ...state, game: { ...(keepsClocks ? { ...game, ...clocksOf(held) } : shifted(game, anchor)), writer } };
 }
 
 function granted(state: BoardState, wish: Wish, now: Now): BoardState {

@@ -54,11 +54,8 @@ export const stopped = <T extends Clocks>(clocks: T, now: number): T => ({
 });
 
 /** Moves the start times onto a time line that is `byMs` ahead. */
-export function shifted<T extends Partial<Clocks>>(clocks: T, byMs: number): T {
-    const { timerStartedAt, breakStartedAt } = clocks;
-    return {
-        ...clocks,
-        ...(typeof timerStartedAt === 'number' && { timerStartedAt: timerStartedAt + byMs }),
-        ...(typeof breakStartedAt === 'number' && { breakStartedAt: breakStartedAt + byMs }),
-    };
-}
+export const shifted = <T extends Clocks>(clocks: T, byMs: number): T => ({
+    ...clocks,
+    timerStartedAt: clocks.timerStartedAt === null ? null : clocks.timerStartedAt + byMs,
+    breakStartedAt: clocks.breakStartedAt === null ? null : clocks.breakStartedAt + byMs,
+});

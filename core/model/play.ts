@@ -1,7 +1,7 @@
 /** A game with its undo log: making a move, and taking it back. */
 import * as z from 'zod';
 
-import { shifted, shotAt, stopped, timerAt } from './clock';
+import { shotAt, stopped, timerAt } from './clock';
 import { type Clocks, clocksSchema, type Game, gameSchema, type Side } from './game';
 import { applyMove, type Move, withSetup, withShot } from './moves';
 import { periodName } from './periods';
@@ -111,6 +111,3 @@ export function undoMove(play: Play, now: number): Play {
     if (!step) return play;
     return { game: revised(play.game, restored(play.game, step, now), now), steps: play.steps.slice(0, -1) };
 }
-
-export const shiftedSteps = (steps: Step[], byMs: number): Step[] =>
-    steps.map((step) => ({ ...step, before: shifted(step.before, byMs) }));

@@ -57,9 +57,16 @@ export type WishOf<Type extends Wish['type']> = Extract<Wish, { type: Type }>;
 
 export const commandSchema = z.discriminatedUnion('type', [
     ...wishSchema.options,
-    // The game's start times count from the moment of sending, so they are 0 or less. `correct` replaces a reading of
-    // the same clock revision.
-    z.object({ type: z.literal('game'), game: gameSchema, writer: idSchema, correct: z.boolean().optional() }),
+    // The game's start times count from the moment at which its clocks were read, so they are 0 or less. `readAt` is
+    // that moment on the board's own clock, as the phone reckons it from pings: with it, a slow message costs no time.
+    // `correct` replaces an earlier reading of the same clock revision.
+    z.object({
+        type: z.literal('game'),
+        game: gameSchema,
+        writer: idSchema,
+        readAt: z.int().optional(),
+        correct: z.boolean().optional(),
+    }),
     z.object({ type: z.literal('missingLogos'), ids: z.array(idSchema).max(WIRE_LIMITS.logos) }),
     z.object({ type: z.literal('logo'), id: idSchema, logo: logoSchema }),
     z.object({ type: z.literal('upload'), content: contentSchema }),

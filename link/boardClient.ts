@@ -1,0 +1,73 @@
+import type { BoardInfo } from '../core/model/board';
+import type { Game } from '../core/model/game';
+import type { Logo } from '../core/model/logo';
+import type { Content, WishOf } from '../core/protocol/commands';
+import type { Plays, Status } from '../core/protocol/status';
+
+/** The board could not be reached, or is not one that this phone can use. A board's own "no" is a `Refusal`. */
+export class LinkError extends Error {
+    constructor(
+        readonly code: 'noBoard' | 'otherBoard' | 'protocol',
+        message = 'No board found',
+    ) {
+        super(message);
+    }
+}
+
+export interface Access {
+    /** The only board that may be spoken to. Any other gets no key and no command. */
+    boardId?: string;
+    keyFor(boardId: string): string | undefined;
+    /** Present if the phone may pair, which it does only after a tap. */
+    pairing?: { code?: string };
+}
+
+export interface Welcome {
+    board: BoardInfo;
+    key: string;
+    /** The code that lets another phone pair. */
+    code: string;
+    status: Status;
+}
+
+export interface ClientEvents {
+    /** Instants are on the phone's time line. */
+    onStatus(status: Status): void;
+    onClose(): void;
+}
+
+/** An all-or-nothing transfer. Once `signal` is aborted, the board does not commit it. */
+export interface Transfer {
+    loadLogo(id: string): Promise<Logo | undefined>;
+    signal?: AbortSignal;
+}
+
+/**
+ * One connection to a board. Each call resolves when the board has acknowledged it, and rejects with a `LinkError` or a
+ * `Refusal`. After `onClose`, a new client takes its place.
+ */
+export interface BoardClient {
+    handshake(host: string, port: number, access: Access): Promise<Welcome>;
+    /** `correct` replaces the board's reading of clocks that have not changed. */
+    sendState(game: Game, writer: string, correct?: boolean): Promise<void>;
+    uploadLayout(content: Content, transfer: Transfer): Promise<void>;
+    playAds(): Promise<void>;
+    showScores(wish: WishOf<'showScores'>): Promise<void>;
+    sendMessage(wish: WishOf<'message'>): Promise<void>;
+    startProgram(wish: WishOf<'startProgram'>, transfer: Transfer): Promise<void>;
+    stopProgram(wish: WishOf<'stopProgram'>): Promise<void>;
+    setBrightness(wish: WishOf<'brightness'>): Promise<void>;
+    uploadSchedule(wish: WishOf<'schedule'>): Promise<void>;
+    clean(wish: WishOf<'clean'>): Promise<void>;
+    power(wish: WishOf<'power'>): Promise<void>;
+    soundSiren(ms: number): Promise<void>;
+    takeOver(): Promise<void>;
+    readPlays(): Promise<Plays>;
+    resetPlays(): Promise<void>;
+    readLogo(id: string): Promise<Logo | null>;
+    /** Proves the link, and resolves with how far the instants in a status may be out, in milliseconds. */
+    ping(): Promise<number>;
+    close(): void;
+}
+
+export type ClientFactory = (events: ClientEvents) => BoardClient;

@@ -1,0 +1,196 @@
+import { logoIdsOfCommand } from '../core/engine/machine';
+import { shifted } from '../core/model/clock';
+import type { Game } from '../core/model/game';
+import { type Logo, logoSchema } from '../core/model/logo';
+import type { Command, Content, WishOf } from '../core/protocol/commands';
+import { missingLogosSchema, type Request } from '../core/protocol/messages';
+import { Refusal } from '../core/protocol/refusal';
+import { type Plays, playsSchema, shiftedStatus, type Status } from '../core/protocol/status';
+
+import {
+    type Access,
+    type BoardClient,
+    type ClientEvents,
+    LinkError,
+    type Transfer,
+    type Welcome,
+} from './boardClient';
+import { TimeMap } from './timeMap';
+
+export interface Answer {
+    /** The board's own clock. */
+    now: number;
+    result?: unknown;
+}
+
+/** A board that leaves a ping unanswered for this long is gone: lost Wi-Fi closes no socket. */
+export const SILENCE_MS = 3500;
+/** Other answers wait for the board's disk. */
+const ANSWER_MS = 20_000;
+
+export function stopIfAborted(signal: AbortSignal | undefined): void {
+    if (signal?.aborted) throw new Error('Cancelled');
+}
+
+/** `BoardClient`'s calls as requests of our own protocol. Its two versions differ only in how a request travels. */
+export abstract class CommandClient implements BoardClient {
+    private readonly times = new TimeMap();
+    private readonly waiting = new Set<(error: Error) => void>();
+    private boardStatus: Status | undefined;
+    private transfers: Promise<unknown> = Promise.resolve();
+    private closed = false;
+
+    constructor(
+        private readonly events: ClientEvents,
+        protected readonly now: () => number,
+    ) {}
+
+    /** Opens the link and gets the phone let in. The board's first status must have been heard by the end. */
+    protected abstract open(host: string, port: number, access: Access): Promise<Omit<Welcome, 'status'>>;
+    protected abstract deliver(request: Request): Promise<Answer>;
+    protected abstract shut(): void;
+
+    /** Delivers a request that may be large. */
+    protected deliverLarge(request: Request, signal?: AbortSignal): Promise<Answer> {
+        stopIfAborted(signal);
+        return this.ask(request);
+    }
+
+    /** `work`, unless the link closes or `limitMs` passes first, which closes it. */
+    protected inTime<T>(work: () => Promise<T>, limitMs: number): Promise<T> {
+        return new Promise<T>((resolve, reject) => {
+            if (this.closed) throw new LinkError('noBoard');
+            const answered = work();
+            const timer = setTimeout(() => this.close(), limitMs);
+            const forget = (): void => {
+                clearTimeout(timer);
+                this.waiting.delete(fail);
+            };
+            const fail = (error: Error): void => {
+                forget();
+                reject(error);
+            };
+            this.waiting.add(fail);
+            answered.then((value) => {
+                forget();
+                resolve(value);
+            }, fail);
+        });
+    }
+
+    protected ask(request: Request, limitMs = ANSWER_MS): Promise<Answer> {
+        return this.inTime(() => this.deliver(request), limitMs);
+    }
+
+    protected heard(status: Status): void {
+        this.boardStatus = status;
+        this.report();
+    }
+
+    private status(): Status {
+        if (!this.boardStatus) throw new LinkError('noBoard');
+        return shiftedStatus(this.boardStatus, this.times.best.aheadMs);
+    }
+
+    private report(): void {
+        if (!this.closed && this.times.best.doubtMs < Infinity) this.events.onStatus(this.status());
+    }
+
+    private readonly tell = async (request: Request): Promise<void> => {
+        await this.ask(request);
+    };
+
+    /** Sends the logos that the board lacks, then the command that puts them on show. One transfer runs at a time. */
+    private transfer(command: Command, { loadLogo, signal }: Transfer): Promise<void> {
+        const send = async (): Promise<void> => {
+            const ids = [...new Set(logoIdsOfCommand(command))];
+            const answer = await this.deliverLarge({ type: 'missingLogos', ids }, signal);
+            for (const id of missingLogosSchema.parse(answer.result)) {
+                const logo = await loadLogo(id);
+                if (!logo) throw new Refusal('missingLogo', 'A logo is missing from this device. Pick it again.');
+                await this.deliverLarge({ type: 'logo', id, logo }, signal);
+            }
+            await this.deliverLarge(command, signal);
+        };
+        const sent = this.transfers.then(send);
+        this.transfers = sent.catch(() => undefined);
+        return sent;
+    }
+
+    async handshake(host: string, port: number, access: Access): Promise<Welcome> {
+        try {
+            const welcome = await this.open(host, port, access);
+            await this.ping();
+            return { ...welcome, status: this.status() };
+        } catch (error) {
+            this.close();
+            throw error;
+        }
+    }
+
+    sendState(game: Game, writer: string, correct?: boolean): Promise<void> {
+        const now = this.now();
+        const readAt = now - this.times.best.aheadMs;
+        return this.tell({ type: 'game', game: shifted(game, -now), writer, readAt, correct });
+    }
+
+    uploadLayout(content: Content, transfer: Transfer): Promise<void> {
+        return this.transfer({ type: 'upload', content }, transfer);
+    }
+
+    startProgram(wish: WishOf<'startProgram'>, transfer: Transfer): Promise<void> {
+        return this.transfer(wish, transfer);
+    }
+
+    // A wish is its own request.
+    readonly showScores = this.tell;
+    readonly sendMessage = this.tell;
+    readonly stopProgram = this.tell;
+    readonly setBrightness = this.tell;
+    readonly uploadSchedule = this.tell;
+    readonly clean = this.tell;
+    readonly power = this.tell;
+
+    playAds(): Promise<void> {
+        return this.tell({ type: 'playAds' });
+    }
+
+    soundSiren(ms: number): Promise<void> {
+        return this.tell({ type: 'siren', ms });
+    }
+
+    takeOver(): Promise<void> {
+        return this.tell({ type: 'takeOver' });
+    }
+
+    resetPlays(): Promise<void> {
+        return this.tell({ type: 'resetPlays' });
+    }
+
+    async readPlays(): Promise<Plays> {
+        return playsSchema.parse((await this.ask({ type: 'readPlays' })).result);
+    }
+
+    async readLogo(id: string): Promise<Logo | null> {
+        return logoSchema.nullable().parse((await this.ask({ type: 'readLogo', id })).result);
+    }
+
+    async ping(): Promise<number> {
+        const [sent, before] = [this.now(), this.times.best];
+        const answer = await this.ask({ type: 'ping' }, SILENCE_MS);
+        this.times.add(sent, this.now(), answer.now);
+        const { aheadMs, doubtMs } = this.times.best;
+        if (aheadMs !== before.aheadMs || before.doubtMs === Infinity) this.report();
+        return doubtMs;
+    }
+
+    close(): void {
+        if (this.closed) return;
+        this.closed = true;
+        this.shut();
+        for (const fail of this.waiting) fail(new LinkError('noBoard'));
+        this.events.onClose();
+    }
+}
+
+export const deviceZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;

@@ -1,0 +1,82 @@
+import { Machine } from '../core/engine/machine';
+import { emptyState, type Now } from '../core/engine/state';
+import { DEMO_BOARD } from '../core/model/board';
+import type { Request } from '../core/protocol/messages';
+
+import { type ClientEvents, LinkError, type Welcome } from './boardClient';
+import { type Answer, CommandClient, deviceZone } from './commandClient';
+
+/** The simulated 128×64 board. It outlives its clients, as a real board outlives a connection. */
+export class DemoBoard {
+    /** While true, the board cannot be reached. */
+    failing = false;
+    /** How long each request takes to arrive. */
+    delayMs = 0;
+    readonly machine: Machine;
+
+    constructor(
+        memoryId: string,
+        readonly clock: () => number,
+    ) {
+        this.machine = new Machine(emptyState(memoryId, deviceZone(), this.now()));
+    }
+
+    now(): Now {
+        return { mono: this.clock(), wall: Date.now(), wallKnown: true };
+    }
+}
+
+/** Talks to the demo board, which runs the board program's engine inside the app. Nothing goes over the network. */
+export class LocalClient extends CommandClient {
+    private timer: ReturnType<typeof setTimeout> | undefined;
+    private isShut = false;
+
+    constructor(
+        events: ClientEvents,
+        private readonly board: DemoBoard,
+    ) {
+        super(events, board.clock);
+    }
+
+    protected async open(): Promise<Omit<Welcome, 'status'>> {
+        await this.ask({ type: 'takeOver' });
+        return { board: DEMO_BOARD, key: '', code: '' };
+    }
+
+    protected async deliver(request: Request): Promise<Answer> {
+        const { delayMs } = this.board;
+        await (delayMs > 0 && new Promise((resolve) => setTimeout(resolve, delayMs)));
+        if (this.board.failing) this.close();
+        if (this.isShut) throw new LinkError('noBoard');
+        const now = this.board.now();
+        switch (request.type) {
+            case 'ping':
+                return { now: now.mono };
+            // The demo board has one phone, which is always let in and in control.
+            case 'pair':
+            case 'hello':
+            case 'part':
+            case 'takeOver':
+                this.look();
+                return { now: now.mono };
+            default: {
+                const result = this.board.machine.run(request, now);
+                this.look();
+                return { now: now.mono, result };
+            }
+        }
+    }
+
+    private look(): void {
+        const now = this.board.now();
+        const { status, changesAt } = this.board.machine.look(now);
+        clearTimeout(this.timer);
+        this.timer = setTimeout(() => this.look(), changesAt - now.mono);
+        this.heard({ ...status, inControl: true, saveFailed: false });
+    }
+
+    protected shut(): void {
+        this.isShut = true;
+        clearTimeout(this.timer);
+    }
+}

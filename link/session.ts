@@ -1,0 +1,92 @@
+import { startedAt } from '../core/model/clock';
+import type { Status } from '../core/protocol/status';
+
+import type { BoardClient } from './boardClient';
+import { ContentSender } from './contentSender';
+import { GameSender } from './gameSender';
+import type { SyncHost } from './syncHost';
+import { WishSender } from './wishSender';
+
+const HEARTBEAT_MS = 1000;
+/** Clocks that differ by less than this are left alone. */
+const AGREED_MS = 15;
+/** No delay or drift puts two clocks this far apart: only a change to the phone's time does. */
+const TIME_CHANGED_MS = 3000;
+
+/** Brings one connected board to what the phone wants, and keeps it there. */
+export class Session {
+    readonly content: ContentSender;
+    private readonly games: GameSender;
+    private readonly wishes: WishSender;
+    private status: Status | undefined;
+    private heartbeat: ReturnType<typeof setTimeout> | undefined;
+    private isBeating = false;
+    private isHearing = false;
+    private isOver = false;
+
+    constructor(
+        readonly client: BoardClient,
+        private readonly host: SyncHost,
+    ) {
+        this.games = new GameSender(client, () => this.send());
+        this.wishes = new WishSender(client, host);
+        this.content = new ContentSender(client, host);
+    }
+
+    hear(status: Status): void {
+        this.isHearing = true;
+        this.host.onStatus(status);
+        this.isHearing = false;
+        if (!status.inControl) this.games.forget();
+        this.status = status;
+        this.send();
+    }
+
+    /** Sends whatever the board lacks. */
+    send(): void {
+        if (this.isOver || this.isHearing || !this.status?.inControl) return;
+        const { game, writer, wishes, content } = this.host.wanted();
+        // The game goes before a wish, so that "show scores" never shows the game before it.
+        if (game) this.games.offer(game, writer, this.wishes.hasNew(wishes));
+        else this.games.forget();
+        this.wishes.offer(wishes);
+        this.content.offer(content, this.status.contentTag);
+    }
+
+    /** Proves the link now, and then every second. A ping that is not answered closes the client. */
+    async beat(): Promise<void> {
+        if (this.isBeating || this.isOver) return;
+        this.isBeating = true;
+        clearTimeout(this.heartbeat);
+        const timeMoved = await this.client.ping().then(
+            (doubtMs) => this.compareClocks(doubtMs),
+            () => false,
+        );
+        this.isBeating = false;
+        if (this.isOver) return;
+        this.heartbeat = setTimeout(() => void this.beat(), timeMoved ? 0 : HEARTBEAT_MS);
+        this.send();
+    }
+
+    /** Gives true if the phone's time had to be moved. */
+    private compareClocks(doubtMs: number): boolean {
+        const { game, writer } = this.host.wanted();
+        const held = this.status?.inControl ? this.status.game : null;
+        if (!game || held?.id !== game.id || held.writer !== writer || held.clockRev !== game.clockRev) return false;
+        const [ours, theirs] = [startedAt(game), startedAt(held)];
+        if (ours === null || theirs === null) return false;
+        const apartMs = Math.abs(ours - theirs);
+        if (apartMs > TIME_CHANGED_MS + doubtMs) {
+            this.host.onTimeWrong(ours - theirs);
+            return true;
+        }
+        if (apartMs > AGREED_MS + doubtMs) this.client.sendState(game, writer, true).catch(() => undefined);
+        return false;
+    }
+
+    end(): void {
+        this.isOver = true;
+        clearTimeout(this.heartbeat);
+        this.games.stop();
+    }
+}

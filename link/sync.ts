@@ -1,0 +1,122 @@
+import type { Content } from '../core/protocol/commands';
+
+import { addressText } from './address';
+import { type BoardClient, LinkError } from './boardClient';
+import { scan } from './scan';
+import { Session } from './session';
+import type { SyncHost, Target } from './syncHost';
+
+const RETRY_MS = 3000;
+/** A board that stays out of reach is looked for elsewhere after this many attempts, and then every minute or so. */
+const SEARCH = { after: 2, every: 20 };
+
+const sameTarget = (a: Target | null, b: Target | null): boolean =>
+    a?.id === b?.id && a?.host === b?.host && a?.port === b?.port && a?.key === b?.key;
+
+/** Stays connected to one board: tries every 3 s, and finds the board again when its address changes. */
+export class Sync {
+    private target: Target | null = null;
+    private client: BoardClient | undefined;
+    private session: Session | undefined;
+    private retry: ReturnType<typeof setTimeout> | undefined;
+    private search: AbortController | undefined;
+    private failures = 0;
+
+    constructor(private readonly host: SyncHost) {}
+
+    /** Call after any change on the phone. A tap is on its way to the board when this returns. */
+    update(target: Target | null): void {
+        if (sameTarget(target, this.target)) return this.session?.send();
+        this.target = target;
+        this.failures = 0;
+        this.search?.abort();
+        this.connect();
+    }
+
+    /** Call when the network changes or the app comes to the foreground. */
+    wake(): void {
+        if (this.session) void this.session.beat();
+        else this.connect();
+    }
+
+    /** The connected client, for calls that are never queued. Throws while there is none. */
+    connected(): BoardClient {
+        return this.live().client;
+    }
+
+    /** Plays the ads once those on their way have arrived. */
+    async playAds(): Promise<void> {
+        const { content, client } = this.live();
+        await content.idle();
+        await client.playAds();
+    }
+
+    /** Uploads content that the phone does not want yet; `afterwards` makes it wanted. */
+    async upload(content: Content, afterwards: () => void): Promise<void> {
+        await this.live().content.upload(content, afterwards);
+    }
+
+    retryUpload(): void {
+        this.session?.content.retry();
+        this.wake();
+    }
+
+    private live(): Session {
+        if (!this.session) throw new LinkError('noBoard', 'The board is offline');
+        return this.session;
+    }
+
+    private disconnect(): void {
+        const { client, session } = this;
+        this.client = this.session = undefined;
+        clearTimeout(this.retry);
+        session?.end();
+        client?.close();
+    }
+
+    private connect(): void {
+        this.disconnect();
+        const { target, host } = this;
+        if (!target) return;
+        const nextAttemptAt = host.now() + RETRY_MS;
+        const lost = (error: Error): void => {
+            if (this.client !== client) return;
+            this.disconnect();
+            this.retry = setTimeout(() => this.connect(), Math.min(RETRY_MS, nextAttemptAt - host.now()));
+            if (error instanceof LinkError && ++this.failures % SEARCH.every === SEARCH.after)
+                void this.lookFor(target);
+            host.onOffline(error);
+        };
+        let session: Session | undefined;
+        const client = host.createClient(target, {
+            onStatus: (status) => session?.hear(status),
+            onClose: () => session && lost(new LinkError('noBoard')),
+        });
+        this.client = client;
+        client.handshake(target.host, target.port, { boardId: target.id, keyFor: () => target.key }).then((welcome) => {
+            if (this.client !== client) return;
+            this.failures = 0;
+            this.search?.abort();
+            this.session = session = new Session(client, host);
+            host.onConnected(welcome);
+            session.hear(welcome.status);
+            void session.beat();
+        }, lost);
+    }
+
+    private async lookFor(target: Target): Promise<void> {
+        this.search?.abort();
+        const { signal } = (this.search = new AbortController());
+        const addresses = await this.host.addressesToScan();
+        await scan(
+            addresses.filter((address) => addressText(address) !== addressText(target)),
+            {
+                signal,
+                onProgress: (_, found) => {
+                    const board = found.find(({ id }) => id === target.id);
+                    if (board) this.host.onMoved({ host: board.host, port: board.port });
+                },
+            },
+        );
+    }
+}

@@ -1,0 +1,46 @@
+import type { Game } from '../core/model/game';
+import type { Logo } from '../core/model/logo';
+import type { Content, Wish } from '../core/protocol/commands';
+import type { Status } from '../core/protocol/status';
+
+import type { Address } from './address';
+import type { BoardClient, ClientEvents, Welcome } from './boardClient';
+
+/** The board that the phone keeps up to date. */
+export interface Target extends Address {
+    id: string;
+    key: string;
+}
+
+/** What the phone wants its board to hold. Only the latest of anything is here: there is no queue. */
+export interface Wanted {
+    writer: string;
+    game: Game | null;
+    content: Content | null;
+    /** In the order of sending. */
+    wishes: Wish[];
+}
+
+export type Upload = { phase: 'idle' | 'sending' } | { phase: 'failed'; reason: string | null };
+
+/** What sync needs from the app, and what it tells the app. */
+export interface SyncHost {
+    now(): number;
+    createClient(target: Target, events: ClientEvents): BoardClient;
+    /** Called after every change, so it must be cheap. */
+    wanted(): Wanted;
+    loadLogo(id: string): Promise<Logo | undefined>;
+    /** Where a board that has moved may be. */
+    addressesToScan(): Promise<Address[]>;
+
+    onConnected(welcome: Welcome): void;
+    onOffline(error: Error): void;
+    onMoved(address: Address): void;
+    /** Called before anything is sent on the strength of this status. */
+    onStatus(status: Status): void;
+    /** The board has carried the wish out or, with `refusal`, never will. */
+    onWishDone(wish: Wish, refusal?: Error): void;
+    onUpload(upload: Upload): void;
+    /** The phone's time was changed while it was locked, and must move by `ms` to agree with the board's clock. */
+    onTimeWrong(ms: number): void;
+}

@@ -1,0 +1,44 @@
+/**
+ * The app's time line: epoch time, because monotonic clocks stop while a phone sleeps, less every change that the phone's
+ * own time is known to have had. A game clock on this line does not jump when the phone's time is set.
+ */
+import { AppState } from 'react-native';
+
+/** Less than this between the two clocks is ordinary drift. */
+const JUMP_MS = 500;
+
+let correctionMs = 0;
+let onCorrected: ((correctionMs: number) => void) | undefined;
+/** The last look at both clocks, if the app has been in the foreground ever since. */
+let last: { wall: number; mono: number } | null = null;
+
+export function now(): number {
+    const look = { wall: Date.now(), mono: performance.now() };
+    const isAwake = AppState.currentState === 'active';
+    const jumpMs = last && isAwake ? Math.round(look.wall - last.wall - (look.mono - last.mono)) : 0;
+    last = isAwake ? look : null;
+    if (Math.abs(jumpMs) > JUMP_MS) correctTime(-jumpMs);
+    return look.wall + correctionMs;
+}
+
+export function correctTime(byMs: number): void {
+    correctionMs += byMs;
+    // `now` is called while drawing, which is no time to change the store.
+    setTimeout(() => onCorrected?.(correctionMs));
+}
+
+/** Takes up the stored correction, and reports each new one for storing. Gives a function that stops. */
+export function watchTime(storedMs: number, listener: (correctionMs: number) => void): () => void {
+    correctionMs = storedMs;
+    onCorrected = listener;
+    const looks = setInterval(now, 1000);
+    const changes = AppState.addEventListener('change', () => {
+        last = null;
+        now();
+    });
+    return () => {
+        clearInterval(looks);
+        changes.remove();
+        onCorrected = undefined;
+    };
+}

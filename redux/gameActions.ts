@@ -1,0 +1,121 @@
+/** What the scorekeeper can do with games. */
+import { DEFAULT_TEAMS, type Game, newGame, type Setup, type Side } from '../core/model/game';
+import type { Layout } from '../core/model/layout';
+import { LIMITS } from '../core/model/limits';
+import type { Move } from '../core/model/moves';
+import { makeMove, type Play, undoMove } from '../core/model/play';
+import type { SportKey } from '../core/model/sport';
+import type { Team } from '../core/model/team';
+import { newId } from '../platform/ids';
+
+import { selectAds } from './adsSlice';
+import { wish } from './boardActions';
+import { selectActiveBoardId } from './boardsSlice';
+import { contentOf } from './content';
+import { gameBound, gameOpened, gamePlayed, STEPS_PAGE, stepsFetched, stepsPutAway } from './playSlice';
+import { selectSetup, setupRemembered } from './settingsSlice';
+import type { RootState, Thunk } from './state';
+import { teamUsed } from './teamsSlice';
+
+/** Gives whether the move changed anything. */
+export const playMove =
+    (move: Move): Thunk<boolean> =>
+    (dispatch, getState, { device }) => {
+        const { game, steps } = getState().play;
+        const next = game && makeMove({ game, steps }, move, device.now());
+        if (!next || next.game === game) return false;
+        dispatch(gamePlayed(next));
+        if (next.steps.length >= 2 * STEPS_PAGE) dispatch(stepsPutAway(next.steps.slice(0, STEPS_PAGE)));
+        return true;
+    };
+
+export const undo =
+    (): Thunk =>
+    (dispatch, getState, { device }) => {
+        const { play, olderSteps } = getState();
+        if (!play.game) return;
+        const next = undoMove({ game: play.game, steps: play.steps }, device.now());
+        dispatch(gamePlayed(next));
+        if (next.steps.length === 0) dispatch(stepsFetched(olderSteps.steps.slice(-STEPS_PAGE)));
+    };
+
+export const setTeam =
+    (side: Side, team: Team): Thunk =>
+    (dispatch) => {
+        dispatch(playMove({ type: 'team', side, ...team }));
+        if (team.name !== DEFAULT_TEAMS[`${side}Name`]) dispatch(teamUsed(team));
+    };
+
+/** Changes the game's format, and remembers it for the sport. */
+export const setSetup =
+    (sportKey: SportKey, setup: Setup): Thunk =>
+    (dispatch) => {
+        dispatch(playMove({ type: 'setup', ...setup }));
+        dispatch(setupRemembered({ sportKey, setup }));
+    };
+
+/** The game in play with its whole undo log, unless nothing was ever entered in it. */
+export function playWorthKeeping({ play, olderSteps }: RootState): Play | null {
+    return play.game && play.game.rev > 0 ? { game: play.game, steps: [...olderSteps.steps, ...play.steps] } : null;
+}
+
+/** Puts the game in play on the active board. */
+export const showScores = (): Thunk => (dispatch, getState) => {
+    const boardId = selectActiveBoardId(getState());
+    if (getState().play.boardId !== boardId) dispatch(gameBound({ boardId, inherited: false }));
+    dispatch(wish({ type: 'showScores' }));
+};
+
+const open =
+    (play: Play): Thunk =>
+    (dispatch, getState) => {
+        dispatch(gameOpened({ play, boardId: selectActiveBoardId(getState()), shelved: playWorthKeeping(getState()) }));
+        dispatch(showScores());
+    };
+
+export const SHELF_FULL = `This device holds ${LIMITS.games} games, which is the most. Delete some past games first.`;
+
+export const selectIsShelfFull = (state: RootState): boolean => state.shelf.plays.length >= LIMITS.games;
+
+/** Starts a game in the sport's last format. The game that was in play goes on the shelf. */
+export const startGame =
+    (sportKey: SportKey, layoutId: string | null = null): Thunk =>
+    (dispatch, getState) => {
+        const game: Game = { ...newGame(newId(), sportKey, selectSetup(getState(), sportKey), Date.now()), layoutId };
+        dispatch(open({ game, steps: [] }));
+    };
+
+/** Brings back the game in play or one from the shelf, finished or not, and shows it on the board. */
+export const resumeGame =
+    (id: string): Thunk =>
+    (dispatch, getState) => {
+        const shelved = getState().shelf.plays.find(({ game }) => game.id === id);
+        dispatch(shelved ? open(shelved) : showScores());
+    };
+
+/** Deletes the game in play. If the board was showing it, it goes blank. */
+export const discardGame = (): Thunk => (dispatch, getState) => {
+    const { play, link } = getState();
+    const isOnShow = link.status?.scene === 'scores' && link.status.game?.id === play.game?.id;
+    dispatch(gameOpened({ play: null, boardId: null, shelved: null }));
+    if (isOnShow) dispatch(wish({ type: 'clean' }));
+};
+
+/**
+ * Sends a saved layout and its ads, all or nothing, and only then runs a game on it: the unfinished one of its sport that
+ * is on this board, or a new one. Rejects if the upload fails, and then nothing has changed.
+ */
+export const uploadLayout =
+    (layout: Layout): Thunk<Promise<void>> =>
+    (dispatch, getState, { sync }) =>
+        sync.upload(contentOf(layout, selectAds(getState())), () => {
+            const { game, boardId } = getState().play;
+            const carriesOn =
+                game?.sportKey === layout.sportKey &&
+                game.state !== 'finished' &&
+                boardId === selectActiveBoardId(getState());
+            if (!carriesOn) return dispatch(startGame(layout.sportKey, layout.id));
+            dispatch(gameBound({ boardId, inherited: false }));
+            dispatch(playMove({ type: 'layout', layoutId: layout.id }));
+            dispatch(showScores());
+        });

@@ -1,0 +1,35 @@
+import { createEntityAdapter, createSlice, type EntityState } from '@reduxjs/toolkit';
+
+import { type Page, type Program, programSchema } from '../core/model/program';
+
+import { adDeleted } from './adsSlice';
+import { entitiesSchema } from './entities';
+import { statusHeard } from './linkSlice';
+
+export const programsSchema = entitiesSchema(programSchema);
+
+const adapter = createEntityAdapter<Program>();
+
+export const programsSlice = createSlice({
+    name: 'programs',
+    initialState: adapter.getInitialState(),
+    reducers: { programSaved: adapter.setOne, programDeleted: adapter.removeOne },
+    extraReducers: (builder) =>
+        builder
+            .addCase(adDeleted, (state, { payload }) => {
+                const showsAd = (page: Page): boolean => page.type === 'ad' && page.adId === payload;
+                for (const program of Object.values(state.entities)) {
+                    if (program.pages.some(showsAd)) program.pages = program.pages.filter((page) => !showsAd(page));
+                }
+            })
+            .addCase(statusHeard, (state, { payload }) => {
+                for (const program of Object.values(state.entities)) {
+                    program.state = program.id === payload.program?.id ? 'running' : 'idle';
+                }
+            }),
+});
+
+export const { programSaved, programDeleted } = programsSlice.actions;
+export const { selectAll: selectPrograms, selectEntities: selectProgramsById } = adapter.getSelectors(
+    (state: { programs: EntityState<Program, string> }) => state.programs,
+);

@@ -1,0 +1,35 @@
+import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+
+import type { Logo } from '../core/model/logo';
+import type { Address } from '../link/address';
+import type { BoardClient, ClientEvents } from '../link/boardClient';
+import type { Sync } from '../link/sync';
+
+import type { linkSlice } from './linkSlice';
+import type { KeyValueStore, Storage } from './storage';
+import type { StoredState } from './storedSlices';
+
+export type RootState = StoredState & { link: ReturnType<typeof linkSlice.reducer> };
+
+/** What the store needs from the device that it runs on. */
+export interface Device {
+    keyValues: KeyValueStore;
+    /** The app's time line (`platform/time.ts`). */
+    now(): number;
+    correctTime(byMs: number): void;
+    createNetworkClient(events: ClientEvents): BoardClient;
+    /** Where boards may be, besides the saved addresses. */
+    nearbyAddresses(ports: number[]): Promise<Address[]>;
+    loadLogo(id: string): Promise<Logo | undefined>;
+}
+
+export interface Services {
+    device: Device;
+    sync: Sync;
+    storage: Storage;
+    /** Resolves when the present state has been written, or has failed to be. */
+    save(): Promise<void>;
+}
+
+export type Dispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type Thunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
