@@ -9,11 +9,11 @@ import type { FontName } from '../core/model/element';
 const X11_FONTS = '/usr/share/fonts/X11';
 
 const SOURCES: Record<FontName, string[]> = {
-    sans: ['08', '10', '12', '14', '18', '24'].map((points) => `75dpi/helvB${points}`),
+    sans: ['10', '12', '14', '18', '24'].map((points) => `75dpi/helvB${points}`),
     serif: ['10', '12', '14', '18', '24'].map((points) => `75dpi/ncenB${points}`),
     block: ['12n', '14b', '20b', '24b', '32b'].map((size) => `misc/ter-u${size}_unicode`),
     tech: ['8x16', '12x24', '16x32'].map((cell) => `misc/spleen-${cell}`),
-    narrow: ['4x6', '5x7', '6x10', '6x13B', '7x14B', '10x20'].map((cell) => `misc/${cell}`),
+    narrow: ['4x6', '5x7', '6x10', '6x13', '7x14B', '10x20'].map((cell) => `misc/${cell}`),
 };
 
 /** Lit pixels as `[x, y]`, from the pen's place on the baseline, with y growing downwards. */
@@ -56,7 +56,7 @@ function bounds({ pixels }: SourceGlyph): { left: number; top: number; width: nu
 const capOf = (font: SourceFont): number => bounds(font.get('H')!).height;
 
 function hollowBox(cap: number): SourceGlyph {
-    const width = Math.max(3, Math.round(cap * 0.7));
+    const width = Math.max(3, Math.floor(cap * 0.7));
     const stroke = Math.ceil(cap / 12);
     const cell = Array.from({ length: width * cap }, (_, at): Pixel => [at % width, Math.floor(at / width) - cap]);
     const pixels = cell.filter(([x, y]) => Math.min(x, width - 1 - x, y + cap, -1 - y) < stroke);
@@ -78,14 +78,56 @@ function closedUp(character: string, glyph: SourceGlyph, cap: number): SourceGly
     return { pixels: glyph.pixels.map(([x, y]) => [x - left, y]), advance: width + Math.ceil(cap / 10) };
 }
 
+/** Letters that touch run together on LEDs, so each gets at least a pixel after it. */
+function parted(glyph: SourceGlyph): SourceGlyph {
+    const { left, width } = bounds(glyph);
+    return { ...glyph, advance: Math.max(glyph.advance, left + width + 1) };
+}
+
+/** Letters of our own, each as rows that end on the baseline. */
+type Redrawn = Record<string, string>;
+
+/** In the smallest font, Q hangs below the line and 0 is a diamond. */
+const SMALLEST_LETTERS: Redrawn = { Q: '.#. #.# #.# ##. .##', 0: '### #.# #.# #.# ###' };
+
+/** A fixed cell leaves M, N and W looking like H. */
+const WIDER_LETTERS: Record<string, Redrawn> = {
+    'misc/4x6': {
+        ...SMALLEST_LETTERS,
+        M: '#...# ##.## #.#.# #...# #...#',
+        N: '#..# ##.# #.## #..# #..#',
+        W: '#...# #...# #.#.# ##.## #...#',
+        m: '####. #.#.# #.#.# #.#.#',
+        w: '#...# #.#.# #.#.# .#.#.',
+    },
+    'misc/5x7': {
+        M: '#...# ##.## #.#.# #.#.# #...# #...#',
+        W: '#...# #...# #.#.# #.#.# ##.## #...#',
+        m: '####. #.#.# #.#.# #.#.#',
+        w: '#...# #.#.# #.#.# .#.#.',
+    },
+    'misc/7x14B': {
+        M: '##....## ###..### ######## ##.##.## ##.##.## ##....## ##....## ##....## ##....## ##....##',
+        W: '##....## ##....## ##....## ##....## ##....## ##.##.## ##.##.## ######## ###..### ##....##',
+        m: '#######. ##.##.## ##.##.## ##.##.## ##.##.## ##.##.## ##.##.##',
+        w: '##....## ##....## ##.##.## ##.##.## ##.##.## ######## .##..##.',
+    },
+};
+
+function drawnGlyph(picture: string): SourceGlyph {
+    const rows = picture.split(' ');
+    const pixels = rows.flatMap((row, y) =>
+        [...row].flatMap((dot, x): Pixel[] => (dot === '#' ? [[x, y - rows.length]] : [])),
+    );
+    return { pixels, advance: rows[0]!.length + 1 };
+}
+
 const SPARES = SOURCES.narrow.map(readFont);
 
 function glyphFor(character: string, font: SourceFont, cap: number): SourceGlyph {
     if (character === STAND_IN) return hollowBox(cap);
-    const [letter = '', mark] = character.normalize('NFD');
-    if (cap < 7 && mark === '\u0304') return withMacron(font.get(letter === 'i' ? 'ı' : letter)!);
     const spare = SPARES.findLast((each) => capOf(each) <= cap && each.has(character));
-    return font.get(character) ?? spare?.get(character) ?? font.get(letter)!;
+    return font.get(character) ?? spare?.get(character) ?? font.get(character.normalize('NFD')[0]!)!;
 }
 
 /** The record that core/draw/text/strike.ts reads. */
@@ -99,17 +141,26 @@ function encode(glyph: SourceGlyph): Buffer {
     return Buffer.concat([Buffer.from([width, height, left, top, glyph.advance]), bits]);
 }
 
-function table(source: string): { cap: number; descent: number; glyphs: string } {
+function table(source: string, redrawn: Redrawn = {}): { cap: number; descent: number; glyphs: string } {
     const font = readFont(source);
+    for (const [letter, picture] of Object.entries(redrawn)) font.set(letter, drawnGlyph(picture));
     const cap = capOf(font);
+    if (cap < 7 && redrawn !== SMALLEST_LETTERS) {
+        for (const letter of 'AEIOUaeıou') {
+            font.set(`${letter.replace('ı', 'i')}\u0304`.normalize('NFC'), withMacron(font.get(letter)!));
+        }
+    }
     const tail = bounds(font.get('g')!);
     const records = [...CHARACTERS].map((character) => {
         const glyph = glyphFor(character, font, cap);
-        return encode(source.startsWith('misc/') ? closedUp(character, glyph, cap) : glyph);
+        return encode(source.startsWith('misc/') ? closedUp(character, glyph, cap) : parted(glyph));
     });
     return { cap, descent: tail.top + tail.height, glyphs: Buffer.concat(records).toString('base64') };
 }
 
 for (const [name, sources] of Object.entries(SOURCES)) {
-    writeFileSync(`core/draw/fonts/${name}.json`, `${JSON.stringify(sources.map(table), null, 4)}\n`);
+    const tables = sources.map((source) => table(source, WIDER_LETTERS[source]));
+    // The last resort keeps every letter within 3×6, so that any team name fits half of a board 128 wide.
+    if (name === 'narrow') tables.unshift(table('misc/4x6', SMALLEST_LETTERS));
+    writeFileSync(`core/draw/fonts/${name}.json`, `${JSON.stringify(tables, null, 4)}\n`);
 }

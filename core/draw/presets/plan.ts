@@ -1,5 +1,6 @@
 /** What every arrangement of a preset is given, and the cutting of boxes that they are made by. */
 import type { Box } from '../../model/element';
+import type { Side } from '../../model/game';
 import type { GameElementKind } from '../../model/readout';
 import type { Room } from '../text/shape';
 
@@ -13,17 +14,25 @@ export interface Needs {
     captioned: boolean;
     /** Whether scores are as long as `2-173`, and the period as long as `TARGET 241`. */
     long: boolean;
+    /** Whether names take all the width there is, and two lines' height if the board is roomy. */
+    longNames: boolean;
 }
 
 export type Slot = GameElementKind | 'caption' | 'homeCaption' | 'awayCaption';
 
-/** Boxes that do not overlap. */
+/** Boxes that do not overlap. One with no area is a slot that is left out. */
 export type Plan = Partial<Record<Slot, Box>>;
 
 export type Arrangement = (board: Box, needs: Needs) => Plan;
 
 /** The height of the smallest digits and capitals. */
 export const LOWEST = 5;
+
+/** Widths in the smallest text. */
+export const WIDTH_OF = { twoDigits: 7, score: 11, longScore: 22, figure: 17, timer: 21, word: 19, target: 42 };
+
+/** The least height of a board that has room for more than one line each of names, scores and clocks. */
+export const ROOMY_HEIGHT = 44;
 
 /** A share of a length, in whole pixels. */
 export const share = (length: number, fraction: number, least = LOWEST): number =>
@@ -74,8 +83,31 @@ export const narrowed = (box: Box, w: number): Box => turned(lowered(turned(box)
 /** Two lines of the smallest text, which a bar never takes from. */
 const TWO_LINES = 12;
 
+export const nameHeight = (boardHeight: number, { longNames }: Needs): number =>
+    share(boardHeight, 0.215, longNames && boardHeight >= ROOMY_HEIGHT ? TWO_LINES : 6);
+
 /** A name's box is its text, over a bar of the team's colour that is `bar` high. */
 export function nameRoom({ w, h }: Room): Room & { bar: number } {
-    const bar = h < TWO_LINES + 2 ? 0 : share(h, 1 / 12, 1);
+    const bar = h < TWO_LINES + 2 ? 0 : share(Math.min(h, w / 3), 1 / 12, 1);
     return { w, h: h - 2 * bar, bar };
+}
+
+type SidePlan = Partial<Record<'Name' | 'Score' | 'Detail' | 'Caption', Box>>;
+
+/** Plans each side in its own box, in the same way. */
+export function bothSides(home: Box, away: Box, planSide: (box: Box) => SidePlan): Plan {
+    const slots = (side: Side, box: Box): [string, Box][] =>
+        Object.entries(planSide(box)).map(([part, place]) => [side + part, place]);
+    return Object.fromEntries([...slots('home', home), ...slots('away', away)]);
+}
+
+/** The period, timer and shot clock in a row. The period gives way first. */
+export function clockRow(box: Box, gap: number, { timer, shotClock, long }: Needs): Plan {
+    if (!timer) return { period: lowered(box, share(box.h, 0.85, 8)) };
+    const shotWidth = shotClock ? share(box.w, 0.18, WIDTH_OF.twoDigits) : 0;
+    const spare = box.w - WIDTH_OF.timer - gap - (shotWidth && shotWidth + gap);
+    const wanted = long ? share(box.w, 0.58, WIDTH_OF.target) : share(box.w, shotClock ? 0.26 : 0.34, WIDTH_OF.word);
+    const periodWidth = spare < WIDTH_OF.twoDigits ? 0 : Math.min(wanted, spare);
+    const [period, clock, shot] = columns(box, gap, [periodWidth, REST, shotWidth]);
+    return { period: lowered(period, share(box.h, 0.75, 6)), timer: clock, shotClock: shot };
 }

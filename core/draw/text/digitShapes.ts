@@ -6,7 +6,8 @@ import { type Room, type Shape, traceShape } from './shape';
 type Region = (x: number, y: number) => boolean;
 
 /** The thickness of upright strokes. */
-const stemOf = ({ w, h }: Room): number => clamp(Math.round(Math.min(w * 0.28, h * 0.185)), 1, (w - 1) >> 1);
+const stemOf = ({ w, h }: Room): number =>
+    clamp(Math.round(Math.min(w * 0.28, Math.max(2, h * 0.19))), 1, (w - 1) >> 1);
 
 export const gapOf = ({ w }: Room): number => Math.max(1, Math.round(w / 6.5));
 
@@ -61,11 +62,14 @@ function regionOf(character: string, cell: Room): Region {
         case '0':
             return whole;
         case '1': {
-            const flag = (x: number, y: number): boolean => x + y >= middle - 0.5 && y < middle + bar - x * 0.9 - 1;
             const inset = Math.floor(w / 10);
-            return (x, y) =>
-                (x >= middle && x < middle + stem) ||
-                (x >= inset && (y >= h - bar || (x < middle && flag(x, y * 1.5 + 0.4))));
+            const reach = Math.min(middle - inset, stem);
+            const inFlag = (x: number, y: number): boolean =>
+                x >= middle - reach &&
+                x < middle &&
+                y >= (middle - x) * 0.6 - 0.4 &&
+                y < Math.round(reach * 0.4) + Math.max(2, bar);
+            return (x, y) => (x >= middle && x < middle + stem) || (x >= inset && (y >= h - bar || inFlag(x, y)));
         }
         case '2':
             return (x, y) => {
@@ -109,11 +113,14 @@ function regionOf(character: string, cell: Room): Region {
         case '/':
             return leaning(0, 0, Math.ceil(stem * 0.7));
         case '(':
-            return (x, y) => (y < bar || y >= h - bar ? x >= w - stem : x < stem);
         case ')':
-            return (x, y) => (y < bar || y >= h - bar ? x < stem : x >= w - stem);
+            return (x, y) => {
+                const bow = Math.round((w - stem) * ((2 * y) / (h - 1) - 1) ** 2);
+                const across = character === '(' ? x : w - 1 - x;
+                return across >= bow && across < bow + stem;
+            };
         default:
-            return rounded(0, (h - w) >> 1, w, ((h - w) >> 1) + w, w / 2);
+            return rounded(0, (h - w) >> 1, w, ((h - w) >> 1) + w, w > 3 ? w / 2 : 0);
     }
 }
 

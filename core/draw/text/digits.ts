@@ -20,7 +20,8 @@ function lineWidth(text: string, cell: Room): number {
 
 function largestCell(patterns: string[], room: Room): Room | null {
     if (room.h < SMALLEST.h) return null;
-    for (let w = Math.round(room.h * WIDEST); w >= SMALLEST.w; w--) {
+    // From seven pixels high, a digit six wide can be bold.
+    for (let w = Math.max(Math.round(room.h * WIDEST), room.h >= 7 ? 6 : 0); w >= SMALLEST.w; w--) {
         // One-pixel strokes look spindly when they are tall.
         const cell = { w, h: Math.min(room.h, Math.floor(w / (w < 6 ? 0.42 : NARROWEST))) };
         if (patterns.every((pattern) => lineWidth(pattern, cell) <= room.w)) return cell;

@@ -7,9 +7,9 @@ import sans from '../fonts/sans.json';
 import serif from '../fonts/serif.json';
 import tech from '../fonts/tech.json';
 
-import { openStrike, type Strike } from './strike';
+import { openStrike, type Strike, withoutDescent } from './strike';
 
-/** `scoreboard` is sans, giving way to narrow wherever that lets a name stand taller. */
+/** `scoreboard` is sans, giving way to narrow where that lets a name stand much taller. */
 export type Face = FontName | 'scoreboard';
 
 export interface TextSize {
@@ -31,29 +31,36 @@ const STRIKES: Record<FontName, Strike[]> = {
     narrow: narrow.map(openStrike),
 };
 
+/** For a box that has no row to spare for tails. */
+export const LOWEST_SIZE: TextSize = { strike: withoutDescent(STRIKES.narrow[0]!), scale: 1 };
+
 /** Only a face's finest strikes are enlarged, and only to heights that it has no strike for. */
 const ENLARGED_STRIKES = 3;
 
 function ownSizes(font: FontName): TextSize[] {
     const strikes = STRIKES[font];
-    const finest = strikes.slice(-ENLARGED_STRIKES).reverse();
+    const finest = strikes.slice(-ENLARGED_STRIKES);
     const enlarged = finest.flatMap((strike) =>
         Array.from({ length: LIMITS.boardHeight.max / strike.cap }, (_, index) => ({ strike, scale: index + 1 })),
     );
     return [
         ...strikes.map((strike) => ({ strike, scale: 1 })),
-        ...enlarged.filter((size) => capOf(size) > finest[0]!.cap),
+        ...enlarged.filter((size) => capOf(size) > strikes[strikes.length - 1]!.cap),
     ];
 }
+
+/** How much a narrow size counts for in the scoreboard face, against a sans one of its height. */
+const NARROW_WORTH = 0.74;
 
 function listSizes(face: Face): TextSize[] {
     const own = ownSizes(face === 'scoreboard' ? 'sans' : face);
     const spare = face === 'narrow' ? [] : ownSizes('narrow');
-    const borrowed = spare.filter((size) => face === 'scoreboard' || capOf(size) <= capOf(own[0]!));
-    return [...own, ...borrowed].sort((a, b) => capOf(b) - capOf(a));
+    const borrowed = spare.filter((size) => face === 'scoreboard' || capOf(size) < capOf(own[0]!));
+    const worth = (size: TextSize): number => capOf(size) * (own.includes(size) ? 1 : NARROW_WORTH);
+    return [...own, ...borrowed].sort((a, b) => worth(a) - worth(b)).reverse();
 }
 
 const lists = boundedCache<TextSize[]>(8);
 
-/** Tallest first. Every face ends in narrow's small sizes, so that text shrinks before it is cut. */
+/** Best first, which is tallest first within a font. Every face ends in narrow's small sizes, so that text shrinks before it is cut. */
 export const sizesOf = (face: Face): readonly TextSize[] => lists(face, () => listSizes(face));

@@ -1,5 +1,6 @@
 import { toByteArray } from 'base64-js';
 
+import { overlaps } from '../../model/box';
 import type { Box } from '../../model/element';
 
 import { CHARACTERS } from './characters';
@@ -45,6 +46,19 @@ function decode(record: Int8Array): Glyph {
     };
     return { x, y, w, h, advance, shape: traceShape({ w, h }, isLit) };
 }
+
+/** The same letters with their tails lifted onto the line, and cropped to a capital's height. */
+export const withoutDescent = (strike: Strike): Strike => ({
+    cap: strike.cap,
+    descent: 0,
+    glyph(character) {
+        const glyph = strike.glyph(character);
+        const h = Math.min(glyph.h, strike.cap);
+        const isLit = (x: number, y: number): boolean =>
+            glyph.shape.some((part) => overlaps(part, { x, y: y + glyph.h - h, w: 1, h: 1 }));
+        return { ...glyph, y: Math.min(glyph.y + glyph.h, 0) - h, h, shape: traceShape({ w: glyph.w, h }, isLit) };
+    },
+});
 
 /** Nothing is decoded until it is asked for. */
 export function openStrike({ cap, descent, glyphs }: StrikeTable): Strike {

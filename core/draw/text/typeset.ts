@@ -3,7 +3,7 @@ import { clamp } from '../../model/fields';
 import { boundedCache } from '../cache';
 
 import { drawable } from './characters';
-import { capOf, type Face, lineHeightOf, sizesOf, type TextSize } from './faces';
+import { capOf, type Face, lineHeightOf, LOWEST_SIZE, sizesOf, type TextSize } from './faces';
 import { cutShort, evened, measure, wrap } from './lines';
 import type { Lettering, Room, Stamp } from './shape';
 
@@ -65,13 +65,10 @@ function shortened(text: string, room: Room, size: TextSize): Block | undefined 
     return undefined;
 }
 
-function fitBlock(text: string, room: Room, sizes: readonly TextSize[]): Block | undefined {
-    return (
-        largestWhole(text, room, sizes, false) ??
-        largestWhole(text, room, sizes, true) ??
-        shortened(text, room, sizes[sizes.length - 1]!)
-    );
-}
+const fitBlock = (text: string, room: Room, sizes: readonly TextSize[]): Block | undefined =>
+    largestWhole(text, room, sizes, false) ??
+    largestWhole(text, room, sizes, true) ??
+    shortened(text, room, sizes[sizes.length - 1]!);
 
 /** One line's glyphs in order, with its ink starting at `x`. */
 export function stampLine(line: string, { strike, scale }: TextSize, x: number, baseline: number): Stamp[] {
@@ -101,16 +98,16 @@ function place(block: Block, room: Room, peers: Block[]): Lettering {
     return { text: lines.join('').trimEnd(), stamps, loss };
 }
 
-function sizesWithin({ face, fontSize }: TextStyle): readonly TextSize[] {
-    const all = sizesOf(face);
+function sizesWithin({ face, fontSize }: TextStyle, room: Room): readonly TextSize[] {
+    const all = room.h > capOf(LOWEST_SIZE) ? sizesOf(face) : [...sizesOf(face), LOWEST_SIZE];
     if (fontSize === FIT) return all;
-    const within = all.filter((size) => lineHeightOf(size) <= fontSize);
-    return within.length > 0 ? within : all.slice(-1);
+    const most = Math.max(fontSize, lineHeightOf(sizesOf(face).at(-1)!));
+    return all.filter((size) => lineHeightOf(size) <= most);
 }
 
 function setTogether(typed: readonly string[], room: Room, style: TextStyle): Lettering[] {
     const texts = typed.map((text) => drawable(text).text);
-    const sizes = sizesWithin(style);
+    const sizes = sizesWithin(style, room);
     const alone = texts.map((text) => fitBlock(text, room, sizes));
     const shared = sizes.slice(Math.max(0, ...alone.map((block) => (block ? sizes.indexOf(block.size) : 0))));
     const blocks = alone.map((block, at) => (block?.size === shared[0] ? block : fitBlock(texts[at]!, room, shared)));
