@@ -1,9 +1,13 @@
 /** Rewrites the glyph tables in core/draw/fonts/ from Debian's bitmap fonts. See docs/fonts.md. */
 import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
+import { Readable } from 'node:stream';
 import { gunzipSync } from 'node:zlib';
 
+import { $Font } from 'bdfparser';
+
 import { CHARACTERS, STAND_IN } from '../core/draw/text/characters';
+import type { StrikeTable } from '../core/draw/text/strike';
 import type { FontName } from '../core/model/element';
 
 const X11_FONTS = '/usr/share/fonts/X11';
@@ -24,23 +28,20 @@ interface SourceGlyph {
 }
 type SourceFont = Map<string, SourceGlyph>;
 
-const BDF_GLYPH =
-    /^ENCODING (\d+)\n[^]*?^DWIDTH (\d+).*\n[^]*?^BBX (\d+) (\d+) (\S+) (\S+)\n[^]*?BITMAP\n([^]*?)ENDCHAR/gm;
-
-function readFont(source: string): SourceFont {
+async function readFont(source: string): Promise<SourceFont> {
     const input = gunzipSync(readFileSync(`${X11_FONTS}/${source}.pcf.gz`));
     const bdf = execFileSync('pcf2bdf', { input, encoding: 'latin1', maxBuffer: 1e8 });
+    const parsed = await $Font(Readable.from(bdf.split(/\n+/))[Symbol.asyncIterator]());
     const font: SourceFont = new Map();
-    for (const match of bdf.matchAll(BDF_GLYPH)) {
-        const [code = 0, advance = 0, , height = 0, left = 0, bottom = 0] = match.slice(1, 7).map(Number);
-        const pixels = match[7]!
-            .split('\n')
-            .flatMap((hex, row) =>
-                [...hex]
-                    .flatMap((digit) => [...parseInt(digit, 16).toString(2).padStart(4, '0')])
-                    .flatMap((bit, column): Pixel[] => (bit === '1' ? [[left + column, row - height - bottom]] : [])),
-            );
-        font.set(String.fromCodePoint(code), { pixels, advance });
+    for (const character of CHARACTERS) {
+        if (!parsed.glyphs.has(character.charCodeAt(0))) continue;
+        const glyph = parsed.glyph(character)!;
+        const { bbh, bbxoff, bbyoff, dwx0 } = glyph.meta;
+        const rows = glyph.draw(1).todata(2);
+        const pixels = rows.flatMap((row, y) =>
+            row.flatMap((bit, x): Pixel[] => (bit ? [[bbxoff + x, y - bbh - bbyoff]] : [])),
+        );
+        font.set(character, { pixels, advance: dwx0! });
     }
     return font;
 }
@@ -87,8 +88,8 @@ function parted(glyph: SourceGlyph): SourceGlyph {
 /** Letters of our own, each as rows that end on the baseline. */
 type Redrawn = Record<string, string>;
 
-/** In the smallest font, Q hangs below the line and 0 is a diamond. */
-const SMALLEST_LETTERS: Redrawn = { Q: '.#. #.# #.# ##. .##', 0: '### #.# #.# #.# ###' };
+/** In the smallest font, Q hangs below the line, 0 is a diamond and the ellipsis has two dots. */
+const SMALLEST_LETTERS: Redrawn = { Q: '.#. #.# #.# ##. .##', 0: '### #.# #.# #.# ###', '…': '#.#.#' };
 
 /** A fixed cell leaves M, N and W looking like H. */
 const WIDER_LETTERS: Record<string, Redrawn> = {
@@ -122,11 +123,18 @@ function drawnGlyph(picture: string): SourceGlyph {
     return { pixels, advance: rows[0]!.length + 1 };
 }
 
-const SPARES = SOURCES.narrow.map(readFont);
+/** Thickens upright strokes by a pixel, wherever that closes no gap. */
+function heavier({ pixels, advance }: SourceGlyph): SourceGlyph {
+    const lit = new Set(pixels.map(String));
+    const added = pixels.flatMap(([x, y]): Pixel[] => (lit.has(`${x + 2},${y}`) ? [] : [[x + 1, y]]));
+    return { pixels: [...pixels, ...added], advance: advance + 1 };
+}
 
-function glyphFor(character: string, font: SourceFont, cap: number): SourceGlyph {
+/** A character that a font lacks comes from the tallest spare font that is no taller. */
+function glyphFor(character: string, font: SourceFont, spares: SourceFont[]): SourceGlyph {
+    const cap = capOf(font);
     if (character === STAND_IN) return hollowBox(cap);
-    const spare = SPARES.findLast((each) => capOf(each) <= cap && each.has(character));
+    const spare = spares.findLast((each) => capOf(each) <= cap && each.has(character));
     return font.get(character) ?? spare?.get(character) ?? font.get(character.normalize('NFD')[0]!)!;
 }
 
@@ -141,8 +149,8 @@ function encode(glyph: SourceGlyph): Buffer {
     return Buffer.concat([Buffer.from([width, height, left, top, glyph.advance]), bits]);
 }
 
-function table(source: string, redrawn: Redrawn = {}): { cap: number; descent: number; glyphs: string } {
-    const font = readFont(source);
+async function table(source: string, spares: SourceFont[], redrawn: Redrawn = {}): Promise<StrikeTable> {
+    const font = await readFont(source);
     for (const [letter, picture] of Object.entries(redrawn)) font.set(letter, drawnGlyph(picture));
     const cap = capOf(font);
     if (cap < 7 && redrawn !== SMALLEST_LETTERS) {
@@ -151,16 +159,25 @@ function table(source: string, redrawn: Redrawn = {}): { cap: number; descent: n
         }
     }
     const tail = bounds(font.get('g')!);
-    const records = [...CHARACTERS].map((character) => {
-        const glyph = glyphFor(character, font, cap);
-        return encode(source.startsWith('misc/') ? closedUp(character, glyph, cap) : parted(glyph));
+    const glyphs = [...CHARACTERS].map((character) => {
+        const found = glyphFor(character, font, spares);
+        const glyph = SOURCES.block.includes(source) && cap > 10 ? heavier(found) : found;
+        return source.startsWith('misc/') ? closedUp(character, glyph, cap) : parted(glyph);
     });
+    const digits = glyphs.filter((_, at) => /\d/.test(CHARACTERS[at]!));
+    const advance = Math.max(...digits.map((digit) => digit.advance));
+    const records = glyphs.map((glyph) => encode(digits.includes(glyph) ? { ...glyph, advance } : glyph));
     return { cap, descent: tail.top + tail.height, glyphs: Buffer.concat(records).toString('base64') };
 }
 
-for (const [name, sources] of Object.entries(SOURCES)) {
-    const tables = sources.map((source) => table(source, WIDER_LETTERS[source]));
-    // The last resort keeps every letter within 3×6, so that any team name fits half of a board 128 wide.
-    if (name === 'narrow') tables.unshift(table('misc/4x6', SMALLEST_LETTERS));
-    writeFileSync(`core/draw/fonts/${name}.json`, `${JSON.stringify(tables, null, 4)}\n`);
+async function writeTables(): Promise<void> {
+    const spares = await Promise.all(SOURCES.narrow.map(readFont));
+    for (const [name, sources] of Object.entries(SOURCES)) {
+        const tables = await Promise.all(sources.map((source) => table(source, spares, WIDER_LETTERS[source])));
+        // The last resort keeps every letter within 3×6, so that any team name fits half of a board 128 wide.
+        if (name === 'narrow') tables.unshift(await table('misc/4x6', spares, SMALLEST_LETTERS));
+        writeFileSync(`core/draw/fonts/${name}.json`, `${JSON.stringify(tables, null, 4)}\n`);
+    }
 }
+
+void writeTables();

@@ -20,7 +20,8 @@ it('lifts any team colour until it reads on an unlit panel', () => {
 });
 
 describe('a red board', () => {
-    it('shows blue on black at full strength', () => {
+    it('shows blue on black, and maroon on white, at full strength', () => {
+        expect(onPanel('#800000', '#ffffff', RED)).toBe('#ff0000');
         expect(onPanel('#0000ff', '#000000', RED)).toBe('#ff0000');
     });
 

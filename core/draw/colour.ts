@@ -71,6 +71,7 @@ export function onPanel(colour: string, background: string, panel: Panel): strin
     if (panel.colourType === 'full') return ink;
     const ground = backgroundOnPanel(background, panel);
     if (ink === background.toLowerCase()) return ground;
-    if (isRedLevel(ink) && ink !== ground) return ink;
+    const isPicked = RED_LEVELS.includes(ink) || (isRedLevel(ink) && isRedLevel(background));
+    if (isPicked && ink !== ground) return ink;
     return strongestRedOn(ground);
 }

@@ -84,7 +84,7 @@ export const narrowed = (box: Box, w: number): Box => turned(lowered(turned(box)
 const TWO_LINES = 12;
 
 export const nameHeight = (boardHeight: number, { longNames }: Needs): number =>
-    share(boardHeight, 0.215, longNames && boardHeight >= ROOMY_HEIGHT ? TWO_LINES : 6);
+    share(boardHeight, 0.225, longNames && boardHeight >= ROOMY_HEIGHT ? TWO_LINES : 6);
 
 /** A name's box is its text, over a bar of the team's colour that is `bar` high. */
 export function nameRoom({ w, h }: Room): Room & { bar: number } {

@@ -10,6 +10,20 @@ export interface Ink {
     descent: number;
 }
 
+const isDigit = (character: string): boolean => character >= '0' && character <= '9';
+
+const digitSpans = new Map<Strike, { x: number; w: number }>();
+
+/** The columns that any digit may light. Every digit is measured by them, so that a running clock stands still. */
+function digitSpan(strike: Strike): { x: number; w: number } {
+    if (!digitSpans.has(strike)) {
+        const digits = Array.from('0123456789', (digit) => strike.glyph(digit));
+        const x = Math.min(...digits.map((digit) => digit.x));
+        digitSpans.set(strike, { x, w: Math.max(...digits.map((digit) => digit.x + digit.w)) - x });
+    }
+    return digitSpans.get(strike)!;
+}
+
 export function measure(line: string, strike: Strike): Ink {
     let pen = 0;
     let left = 0;
@@ -18,8 +32,9 @@ export function measure(line: string, strike: Strike): Ink {
     let descent = 0;
     for (let at = 0; at < line.length; at++) {
         const glyph = strike.glyph(line[at]!);
-        left = at === 0 ? glyph.x : Math.min(left, pen + glyph.x);
-        right = Math.max(right, pen + glyph.x + glyph.w);
+        const { x, w } = isDigit(line[at]!) ? digitSpan(strike) : glyph;
+        left = at === 0 ? x : Math.min(left, pen + x);
+        right = Math.max(right, pen + x + w);
         ascent = Math.max(ascent, -glyph.y);
         descent = Math.max(descent, glyph.y + glyph.h);
         pen += glyph.advance;

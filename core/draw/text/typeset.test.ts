@@ -70,6 +70,13 @@ it('gives texts that are set together one size', () => {
     expect(inkHeight(short)).toBe(inkHeight(long));
 });
 
+it.each(FONTS)('keeps a clock’s colon in one place in %s', (face) => {
+    for (const h of [6, 8, 12, 20, 40]) {
+        const colons = ['11:11', '40:04', '17:38'].map((time) => set(time, 120, h, 0, face).stamps[2].x);
+        expect(new Set(colons).size).toBe(1);
+    }
+});
+
 it.each(FONTS)('has ink for every character at every size of %s', (face) => {
     for (const { strike } of sizesOf(face).filter(({ scale }) => scale === 1)) {
         expect([...CHARACTERS].filter((character) => strike.glyph(character).shape.length === 0)).toEqual([' ']);
