@@ -38,5 +38,5 @@ export async function claimFolder(folder: string): Promise<void> {
         throw new Problem(`Another board is using ${folder}. Stop it first, or choose another --data`);
     });
     const leftovers = (await readdir(folder)).filter((name) => name.endsWith(`.jsonl${TEMPORARY}`));
-    await Promise.all(leftovers.map((name) => rm(join(folder, name))));
+    await Promise.allSettled(leftovers.map((name) => rm(join(folder, name))));
 }

@@ -25,10 +25,8 @@ export class Connection {
     /** Who it is, once it has said hello. */
     phone: string | undefined;
     private readonly allowance = new Allowance(BOARD_LIMITS.requests);
-    private readonly helloDeadline = setTimeout(
-        () => this.phone ?? this.end(CLOSE.brokeRule, 'Pair or say hello first'),
-        BOARD_LIMITS.helloMs,
-    );
+    private readonly helloDeadline = setTimeout(() => this.checkHello(), BOARD_LIMITS.helloMs);
+    private unanswered = 0;
     private toldStatus = '';
 
     constructor(
@@ -65,9 +63,17 @@ export class Connection {
         this.socket.close(code, reason);
     }
 
+    private checkHello(): void {
+        if (this.phone !== undefined) return;
+        // A key that is waiting on a slow disk must still reach its phone.
+        if (this.unanswered > 0) this.allowTimeForHello();
+        else this.end(CLOSE.brokeRule, 'Pair or say hello first');
+    }
+
     private async receive(data: Buffer, isBinary: boolean): Promise<void> {
         if (this.socket.readyState !== this.socket.OPEN) return;
         let n: number | null = null;
+        this.unanswered++;
         try {
             if (isBinary) throw new Refusal('badMessage', 'A message must be text');
             const json = readJson(data.toString());
@@ -84,5 +90,6 @@ export class Connection {
                 error instanceof Refusal ? error : new Refusal('badMessage', 'The request failed');
             this.send({ type: 'refused', n, code, message });
         }
+        this.unanswered--;
     }
 }

@@ -1,0 +1,181 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { mkdirSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import fc from 'fast-check';
+
+import { temporaryFolder } from '../../test/boardProcess';
+import { logo, logoAd, program, score, upload, wish } from '../../test/boardRequests';
+import { afterTest, pairedBoard, textOf } from '../../test/boardsForTests';
+import { messagesOf, until } from '../../test/rawPhone';
+
+import { logoName } from './stateFiles';
+
+const namesIn = ({ data }, prefix = '') => readdirSync(data).filter((name) => name.startsWith(prefix));
+
+/** Makes the next write of a file hang, as a pipe with no reader does. Gives what lets it go on. */
+function hangWrite({ data }, name) {
+    const pipe = join(data, `${name}.tmp`);
+    execFileSync('mkfifo', [pipe]);
+    return () => readFile(pipe);
+}
+
+/** A small file system that can be filled. Where none may be mounted, a folder in the way fails the writes. */
+function fillableDisk() {
+    const data = temporaryFolder();
+    const isMounted = spawnSync('mount', ['-t', 'tmpfs', '-o', 'size=256k', 'tmpfs', data]).status === 0;
+    const filler = join(data, isMounted ? 'filler' : 'state.jsonl.tmp');
+    afterTest(() => {
+        if (isMounted) execFileSync('umount', [data]);
+        rmSync(data, { recursive: true });
+    });
+    return {
+        data,
+        fill: () =>
+            isMounted ? expect(() => writeFileSync(filler, Buffer.alloc(1e6))).toThrow('ENOSPC') : mkdirSync(filler),
+        free: () => rmSync(filler, { recursive: true }),
+    };
+}
+
+describe('saving', () => {
+    it('writes one small file for a tap, and none for a repeat', async () => {
+        const { board, phone } = await pairedBoard();
+        const ads = Array.from({ length: 100 }, (_, index) => ({ ...logoAd('a'), id: `ad${index}` }));
+        for (const request of [logo('a', 200, 200), upload('t', ads), program(ads, 60)]) await phone.do(request);
+        const writes = () => namesIn(board).map((name) => `${name} ${statSync(join(board.data, name)).mtimeMs}`);
+        const before = writes();
+        await phone.do(score(1));
+        expect(writes().filter((write) => !before.includes(write))).toEqual([expect.stringMatching(/^state\.jsonl /)]);
+        expect(statSync(join(board.data, 'state.jsonl')).size).toBeLessThan(4096);
+
+        await phone.do(wish('showScores'));
+        await until(() => namesIn(board, 'sign').length === 0);
+        const settled = writes();
+        await phone.do(score(1));
+        expect(writes()).toEqual(settled);
+    });
+
+    it('keeps files private, and removes those that nothing names', async () => {
+        const { board, phone } = await pairedBoard();
+        for (let index = 0; index < 103; index++) await phone.do(logo(`logo${index}`));
+        await phone.do(upload('one', [logoAd('logo0')]));
+        await phone.do({ type: 'missingLogos', ids: [] });
+        await phone.do(upload('two', [logoAd('logo0')]));
+        await until(() => namesIn(board, 'content').length === 1 && namesIn(board, 'logo').length === 101);
+        expect(new Set(namesIn(board).map((name) => statSync(join(board.data, name)).mode & 0o777))).toEqual(
+            new Set([0o600]),
+        );
+        await board.restart();
+        const ids = ['logo0', 'logo1', 'logo2', 'logo3'];
+        expect(await (await phone.reconnect(board)).do({ type: 'missingLogos', ids })).toEqual(['logo1', 'logo2']);
+    });
+
+    it('holds back the answers to a score and its repeat on a slow disk, but not the picture or a ping', async () => {
+        const { board, phone } = await pairedBoard();
+        await phone.do(wish('showScores'));
+        const letGo = hangWrite(board, 'state.jsonl');
+        const answered = jest.fn();
+        const taps = [phone.do(score(4)).then(answered), phone.do(score(4)).then(answered)];
+        await phone.do({ type: 'ping' });
+        expect(await textOf(board, 'homeScore')).toBe('4');
+        expect(answered).not.toHaveBeenCalled();
+        await Promise.all([letGo(), ...taps]);
+    });
+
+    it('saves a score while a logo is still being written', async () => {
+        const { board, phone } = await pairedBoard();
+        const letGo = hangWrite(board, logoName('a'));
+        const answered = jest.fn();
+        const arrival = phone.do(logo('a')).then(answered);
+        await phone.do(score(4));
+        expect(answered).not.toHaveBeenCalled();
+        await Promise.all([letGo(), arrival]);
+    });
+});
+
+describe('a power cut', () => {
+    it('at any moment loses nothing that was acknowledged, and damages nothing', async () => {
+        let { board, phone } = await pairedBoard();
+        const { memoryId } = phone.status;
+        let sent = 0;
+        let acknowledged = 0;
+        const step = async () => {
+            const id = String(++sent);
+            await phone.do(logo(id));
+            await Promise.all([phone.do(upload(id, [logoAd(id)])), phone.do(score(sent))]);
+            acknowledged = sent;
+        };
+        await step();
+        for (const afterMs of fc.sample(fc.integer({ min: 0, max: 50 }), { seed: 1, numRuns: 20 })) {
+            const work = (async () => {
+                for (;;) await step();
+            })().catch((error) => expect(error.message).toContain('Closed'));
+            await sleep(afterMs);
+            await Promise.all([board.restart(), work]);
+            phone = await phone.reconnect(board);
+            expect(phone.status.memoryId).toBe(memoryId);
+            expect(phone.status.game.homeScore).toBeGreaterThanOrEqual(acknowledged);
+            expect(Number(phone.status.contentTag)).toBeGreaterThanOrEqual(acknowledged);
+        }
+    });
+
+    it('after any message of an upload leaves the old content whole', async () => {
+        let { board, phone } = await pairedBoard();
+        await phone.do(logo('old'));
+        await phone.do(upload('old', [logoAd('old')]));
+        const requests = [
+            { type: 'missingLogos', ids: ['a', 'b'] },
+            logo('a'),
+            logo('b'),
+            upload('new', [logoAd('a'), logoAd('b')]),
+        ];
+        const messages = requests.flatMap((request) => messagesOf(request, 300));
+        const expectContent = async (contentTag, adCount, id) => {
+            phone = await phone.reconnect(board);
+            expect(phone.status).toMatchObject({ contentTag, adCount });
+            expect(await phone.do({ type: 'readLogo', id })).toEqual(logo(id).logo);
+        };
+        for (let count = 1; count <= messages.length; count++) {
+            for (const message of messages.slice(0, count)) await phone.do(message);
+            const expected = count < messages.length ? ['old', 1, 'old'] : ['new', 2, 'b'];
+            phone.socket.terminate();
+            await expectContent(...expected);
+            await board.restart();
+            await expectContent(...expected);
+        }
+    });
+});
+
+describe('a full disk', () => {
+    async function failedSave() {
+        const disk = fillableDisk();
+        const { board, phone } = await pairedBoard({ data: disk.data });
+        for (const request of [score(1), wish('showScores'), wish('brightness', { level: 40 })])
+            await phone.do(request);
+        disk.fill();
+        await phone.do(score(2));
+        return { disk, board, phone };
+    }
+
+    it('is told to the phone, stops no score, and is saved to once there is room', async () => {
+        const { disk, board, phone } = await failedSave();
+        expect(phone.status.saveFailed).toBe(true);
+        expect(await textOf(board, 'homeScore')).toBe('2');
+        disk.free();
+        await until(() => !phone.status.saveFailed);
+        await board.restart();
+        expect(await textOf(board, 'homeScore')).toBe('2');
+        expect((await phone.reconnect(board)).status.memoryId).toBe(phone.status.memoryId);
+    });
+
+    it('never lets a restart bring the old score back', async () => {
+        const { board, phone } = await failedSave();
+        await board.restart();
+        expect((await board.showing()).items).toEqual([]);
+        const { status } = await phone.reconnect(board);
+        expect(status).toMatchObject({ game: null, brightness: 40, inControl: true, saveFailed: true });
+        expect(status.memoryId).not.toBe(phone.status.memoryId);
+    });
+});

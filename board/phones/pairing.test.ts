@@ -1,0 +1,94 @@
+import { filesOf, newBoard, pairedBoard } from '../../test/boardsForTests';
+import { RawPhone } from '../../test/rawPhone';
+import { Saver } from '../disk/saver';
+import { BOARD_LIMITS } from '../limits';
+
+import { Pairing } from './pairing';
+
+const otherThan = (code) => (code === '000000' ? '000001' : '000000');
+
+describe('pairing', () => {
+    it('takes the first phone with no code, and tells it the code', async () => {
+        const board = await newBoard();
+        const phone = await RawPhone.connect(board);
+        const welcome = await phone.hello(await phone.do({ type: 'pair' }));
+        expect(welcome.result).toEqual({ code: board.code });
+        expect(phone.received.map(({ type }) => type)).toEqual(['greeting', 'done', 'status', 'done']);
+        expect(phone.status.inControl).toBe(true);
+    });
+
+    it('takes only one of two first phones that ask at once', async () => {
+        const board = await newBoard();
+        const phones = await Promise.all([RawPhone.connect(board), RawPhone.connect(board)]);
+        const answers = await Promise.all(phones.map((phone) => phone.ask({ type: 'pair' })));
+        expect(answers.map(({ code, type }) => code ?? type).sort()).toEqual(['done', 'needsCode']);
+    });
+
+    it('has saved a key when it answers, as a hash only', async () => {
+        const board = await newBoard();
+        const phone = await RawPhone.connect(board);
+        phone.key = (await phone.do({ type: 'pair' })).key;
+        await board.kill();
+        expect(JSON.stringify(filesOf(board))).not.toContain(phone.key);
+        await board.restart();
+        expect((await phone.reconnect(board)).status.inControl).toBe(true);
+    });
+
+    it('slows guesses on every connection and after a restart, but never a paired phone', async () => {
+        const { board, phone } = await pairedBoard();
+        const guess = async (code) => (await RawPhone.connect(board)).ask({ type: 'pair', code });
+        const answers = await Promise.all(Array.from({ length: 10 }, () => guess(otherThan(board.code))));
+        expect(answers.filter(({ code }) => code === 'wrongCode')).toHaveLength(4);
+        await board.restart();
+        expect(await guess(board.code)).toMatchObject({
+            code: 'slowDown',
+            message: expect.stringMatching(/Try again in \d seconds?$/),
+        });
+        expect((await phone.reconnect(board)).status.inControl).toBe(true);
+    });
+
+    it('makes room for a new phone by forgetting the one away longest, never the controller', async () => {
+        const { board, phone } = await pairedBoard();
+        const second = await RawPhone.pair(board);
+        for (let count = 2; count <= BOARD_LIMITS.phones; count++) await RawPhone.pair(board);
+        await second.closed;
+        expect(await (await RawPhone.connect(board)).hello({ key: second.key })).toMatchObject({ code: 'unpaired' });
+        expect((await phone.reconnect(board)).status.inControl).toBe(true);
+    });
+});
+
+describe('guessing', () => {
+    beforeEach(() => jest.useFakeTimers());
+    afterEach(() => jest.useRealTimers());
+
+    function guesser() {
+        const identity = { id: 'a', code: '123456', phones: ['a'], controller: 'a', wrongGuesses: 0, waiting: false };
+        const pairing = new Pairing({ identity, saver: new Saver(async () => undefined) });
+        return (code) =>
+            pairing.pair(code).then(
+                () => 'paired',
+                (refusal) => refusal.code,
+            );
+    }
+
+    it('gets about one try an hour', async () => {
+        const guess = guesser();
+        let tries = 0;
+        for (let minute = 0; minute < 7 * 24 * 60; minute++) {
+            while ((await guess('000000')) === 'wrongCode') tries++;
+            jest.advanceTimersByTime(60_000);
+        }
+        expect(tries).toBeGreaterThan(100);
+        expect(tries).toBeLessThanOrEqual(7 * 24 + 15);
+    });
+
+    it('is forgiven after a quiet day', async () => {
+        const guess = guesser();
+        for (let minute = 0; minute < 120; minute++) {
+            await guess('000000');
+            jest.advanceTimersByTime(60_000);
+        }
+        jest.advanceTimersByTime(24 * 3_600_000);
+        expect([await guess('000000'), await guess('123456')]).toEqual(['wrongCode', 'paired']);
+    });
+});

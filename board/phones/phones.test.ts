@@ -1,0 +1,109 @@
+import { logo, message, score, wish } from '../../test/boardRequests';
+import { newBoard, pairedBoard, textOf } from '../../test/boardsForTests';
+import { messagesOf, RawPhone, until } from '../../test/rawPhone';
+
+describe('a phone', () => {
+    it('is greeted with what the board is', async () => {
+        const board = await newBoard({ args: ['--name', 'Oval 2', '--size', '96×48', '--color', 'red'] });
+        const info = { id: expect.any(String), name: 'Oval 2', widthPx: 96, heightPx: 48, colourType: 'red' };
+        expect((await RawPhone.connect(board)).received).toEqual([{ type: 'greeting', protocol: 1, board: info }]);
+    });
+
+    it('is told which end to update, whatever else its hello holds', async () => {
+        const phone = await RawPhone.connect(await newBoard());
+        expect(await phone.ask({ type: 'hello', protocol: 2 })).toMatchObject({
+            code: 'protocol',
+            message: expect.stringContaining('Update the board'),
+        });
+        expect((await phone.hello({ protocol: 0 })).message).toContain('Update the app');
+    });
+
+    it('hears the new status before the answer, and no status when nothing changes', async () => {
+        const { phone } = await pairedBoard();
+        phone.received.length = 0;
+        await phone.do(score(1));
+        await phone.do(score(1));
+        expect(phone.received.map(({ type }) => type)).toEqual(['status', 'done', 'done']);
+        expect(phone.received.every(({ now }) => Number.isInteger(now))).toBe(true);
+    });
+
+    it('can do nothing until it is paired and has said hello', async () => {
+        const { board, phone } = await pairedBoard();
+        const before = phone.status;
+        const stranger = await RawPhone.connect(board);
+        const [part] = messagesOf(message('Boo'), 20);
+        const requests = [message('Boo'), score(9), logo('a'), part, { type: 'takeOver' }, { type: 'readPlays' }];
+        for (const request of requests) expect(await stranger.ask(request)).toMatchObject({ code: 'unpaired' });
+        expect(await stranger.hello({ key: 'k'.repeat(43) })).toMatchObject({ code: 'unpaired' });
+        expect(await stranger.ask({ type: 'pair' })).toMatchObject({ code: 'needsCode' });
+        await phone.hello();
+        expect(phone.status).toEqual(before);
+        expect(stranger.received.filter(({ type }) => type === 'status')).toEqual([]);
+    });
+
+    it('finds the board busy until it takes over, which lasts through a power cut', async () => {
+        const { board, phone: first } = await pairedBoard();
+        await first.do(score(4));
+        const second = await RawPhone.pair(board);
+        expect(second.status).toMatchObject({ inControl: false, game: { homeScore: 4 } });
+        expect(await second.ask(score(9))).toMatchObject({ code: 'busy', message: 'Board busy' });
+        expect(await second.do({ type: 'readPlays' })).toMatchObject({ ads: [] });
+
+        await second.do({ type: 'takeOver' });
+        expect(second.status.inControl).toBe(true);
+        expect(await first.ask(score(5))).toMatchObject({ code: 'busy' });
+        expect(first.status.inControl).toBe(false);
+        await second.do(score(6));
+        await until(() => first.status.game.homeScore === 6);
+
+        await board.restart();
+        expect((await first.reconnect(board)).status.inControl).toBe(false);
+        expect((await second.reconnect(board)).status.inControl).toBe(true);
+    });
+
+    it('ends its older connection, whose late messages never apply', async () => {
+        const { board, phone: old } = await pairedBoard();
+        old.socket.pause();
+        const phone = await old.reconnect(board);
+        old.socket.send(JSON.stringify({ n: 9, ...message('Late') }));
+        old.socket.resume();
+        expect(await old.closed).toBe(4000);
+        await phone.do({ type: 'ping' });
+        expect(phone.status.scene).toBe('blank');
+    });
+
+    it('keeps its newer connection when a hello is held up on an older one', async () => {
+        const { board, phone: first } = await pairedBoard();
+        const slow = await RawPhone.connect(board);
+        const phone = await first.reconnect(board);
+        await expect(slow.hello({ key: phone.key })).rejects.toThrow('4000');
+        expect(await phone.ask(score(1))).toMatchObject({ type: 'done' });
+    });
+
+    it('can score between the parts of a large request', async () => {
+        const { board, phone } = await pairedBoard();
+        await phone.do(wish('showScores'));
+        const large = logo('large', 300, 300);
+        for (const [index, part] of messagesOf(large).entries()) {
+            expect(await phone.ask(part)).toMatchObject({ type: 'done' });
+            await phone.do(score(index));
+            expect(await textOf(board, 'homeScore')).toBe(String(index));
+        }
+        expect(await phone.do({ type: 'readLogo', id: 'large' })).toEqual(large.logo);
+    });
+
+    it('is refused a part that is out of order', async () => {
+        const { phone } = await pairedBoard();
+        const [first, second, third] = messagesOf(message('Hello'), 20);
+        await phone.do(first);
+        expect(await phone.ask(third)).toMatchObject({ code: 'badMessage' });
+        expect(await phone.ask(second)).toMatchObject({ code: 'badMessage' });
+    });
+
+    it('loses no tap of a burst', async () => {
+        const { board, phone } = await pairedBoard();
+        await Promise.all(Array.from({ length: 200 }, (_, index) => phone.do(score(index + 1))));
+        await board.restart();
+        expect((await phone.reconnect(board)).status.game.homeScore).toBe(200);
+    });
+});

@@ -1,0 +1,55 @@
+/** Ready-made requests for the board program's tests. */
+import { randomUUID } from 'node:crypto';
+
+import type { Ad } from '../core/model/ad';
+import { type Game, newGame } from '../core/model/game';
+import type { Logo } from '../core/model/logo';
+import type { Page } from '../core/model/program';
+import { SPORTS } from '../core/model/sport';
+
+const teams = { home: 'Hawks', away: 'Swans' };
+
+export const wish = (type: string, fields?: object) => ({ type, id: randomUUID(), ...fields });
+
+/** A netball game whose revision is its home score. */
+export function score(homeScore: number, changes?: Partial<Game>) {
+    const game = newGame('game', 'netball', { format: SPORTS.netball.format, direction: 'down' }, 0);
+    return { type: 'game', writer: 'phone', game: { ...game, homeScore, rev: homeScore, ...changes } };
+}
+
+export const message = (text: string, scroll = false) =>
+    wish('message', { message: { text, colour: '#ffffff', scroll }, teams, seconds: 5 });
+
+/** A logo in which no two neighbours, across or down, have the same colour. */
+export const stripes = (width: number, height: number): Logo => ({
+    width,
+    height,
+    palette: ['#ff0000ff', '#00c800ff', '#010264ff'],
+    pixels: Buffer.from(
+        Uint8Array.from({ length: width * height }, (_, at) => ((at % width) + Math.floor(at / width)) % 3),
+    ).toString('base64'),
+});
+
+export const logo = (id: string, width = 16, height = 16) => ({ type: 'logo', id, logo: stripes(width, height) });
+
+/** An ad that is filled by the logo with the same id. */
+export function logoAd(id: string, widthPx = 128, heightPx = 64): Ad {
+    const style = { font: 'sans', fontSize: 0, colour: '#ffffff', text: null } as const;
+    const blocks: Ad['blocks'] = [{ id, kind: 'logo', x: 0, y: 0, w: widthPx, h: heightPx, ...style, imageUri: id }];
+    return { id, name: `Ad ${id}`, widthPx, heightPx, bgColour: '#000000', blocks, durationSec: 3, inRotation: true };
+}
+
+export const upload = (tag: string, ads: Ad[]) => ({ type: 'upload', content: { tag, layout: null, ads } });
+
+/** A program of texts and ads, each for `durationSec`. */
+export function program(shown: (string | Ad)[], durationSec: number, runMinutes: number | null = null) {
+    const pages = shown.map((each): Page =>
+        typeof each === 'string'
+            ? { type: 'text', text: each, colour: '#ffffff', scroll: false, durationSec }
+            : { type: 'ad', adId: each.id, durationSec },
+    );
+    const ads = shown.filter((each) => typeof each !== 'string');
+    return wish('startProgram', {
+        sign: { program: { id: 'program', name: 'Welcome', pages, runMinutes, state: 'idle' }, ads, teams },
+    });
+}
