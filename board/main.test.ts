@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { chownSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { version } from '../package.json';
@@ -87,6 +87,14 @@ describe('the program', () => {
         expect(stdout).toBe(`Pairing code: ${board.code}\n`);
         expect(board.code).not.toBe(code);
         expect((await phone.reconnect(board)).status.inControl).toBe(true);
+    });
+
+    (process.getuid() === 0 ? it : it.skip)('resets the code as root without taking the files over', async () => {
+        const board = await newBoard();
+        await board.kill();
+        for (const name of ['.', ...Object.keys(filesOf(board))]) chownSync(join(board.data, name), 4321, 4321);
+        expect(run('--reset-code', '--data', board.data).status).toBe(0);
+        expect(statSync(join(board.data, 'identity.jsonl')).uid).toBe(4321);
     });
 
     it('forgets its phones, and is new to the next one', async () => {

@@ -1,4 +1,6 @@
 /** What the program does in place of running a board. */
+import { statSync } from 'node:fs';
+
 import { version } from '../package.json';
 
 import { claimFolder } from './disk/folder';
@@ -8,6 +10,14 @@ import { Problem } from './problem';
 
 export const printCode = ({ code }: Identity): void => console.log(`Pairing code: ${code}`);
 
+/** Under `sudo`, new files would be root's, and the board's own user could not read them. */
+function becomeOwnerOf(folder: string): void {
+    if (process.getuid?.() !== 0) return;
+    const { uid, gid } = statSync(folder);
+    process.setgid?.(gid);
+    process.setuid?.(uid);
+}
+
 export async function runTask(task: Task, folder: string): Promise<void> {
     if (task === 'help') return console.log(HELP);
     if (task === 'version') return console.log(version);
@@ -16,6 +26,7 @@ export async function runTask(task: Task, folder: string): Promise<void> {
     if (!saved) throw new Problem(`No board has run in ${folder}. Name the board’s folder with --data`);
     if (task === 'show-code') return printCode(saved);
 
+    becomeOwnerOf(folder);
     await claimFolder(folder);
     const { identity, saver } = await openIdentity(folder);
     Object.assign(identity, newCode(), task === 'forget-phones' && { phones: [], controller: null });

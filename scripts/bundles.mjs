@@ -37,23 +37,35 @@ async function refresh(name, sources, make) {
     writeFileSync(stamp, digest);
 }
 
+/** The licences of the fonts and packages in a bundle, as comments to end it with. */
+function licences(metafile) {
+    const packages = Object.keys(metafile.inputs).flatMap(
+        (input) => input.match(/.*node_modules\/(@.+?\/)?[^/]+/)?.[0] ?? [],
+    );
+    const files = ['core/draw/fonts', ...new Set(packages)].flatMap((folder) =>
+        readdirSync(join(ROOT, folder))
+            .filter((name) => /^licen[cs]e/i.test(name))
+            .map((name) => `${folder}/${name}`),
+    );
+    return files.map((file) => `\n${file}\n${readFileSync(join(ROOT, file), 'utf8')}`.replace(/^/gm, '// ')).join('\n');
+}
+
 export const buildBoard = () =>
     refresh('led-scoreboard.js', ['board'], async (path) => {
         const { build } = await import('esbuild');
-        const bundle = async (entry, options) => {
-            const settings = { absWorkingDir: ROOT, entryPoints: [entry], bundle: true, write: false, ...options };
-            return (await build(settings)).outputFiles[0].text;
-        };
-        const displayScript = await bundle('board/display/page.ts', { minify: true, target: 'es2018' });
-        const program = await bundle('board/main.ts', {
+        const bundle = (entry, options) =>
+            build({ absWorkingDir: ROOT, entryPoints: [entry], bundle: true, write: false, ...options });
+        const display = await bundle('board/display/page.ts', { minify: true, target: 'es2018' });
+        const { outputFiles, metafile } = await bundle('board/main.ts', {
             platform: 'node',
             target: 'node20',
+            metafile: true,
             banner: { js: '#!/usr/bin/env node' },
-            define: { DISPLAY_SCRIPT: JSON.stringify(displayScript) },
+            define: { DISPLAY_SCRIPT: JSON.stringify(display.outputFiles[0].text) },
             // Native helpers that `ws` does without.
             external: ['bufferutil', 'utf-8-validate'],
         });
-        writeFileSync(path, program, { mode: 0o755 });
+        writeFileSync(path, outputFiles[0].text + licences(metafile), { mode: 0o755 });
     });
 
 export const expo = (args) => tool('expo', args, { env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' } });

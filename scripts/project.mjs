@@ -41,7 +41,8 @@ export function installPackages() {
     // npm writes its own lock file last, so an install that was cut short has none.
     const isWhole = existsSync(join(ROOT, 'node_modules/.package-lock.json'));
     if (isWhole && Object.keys({ ...dependencies, ...devDependencies }).every(isInstalled)) return;
-    npm(['ci', '--include=dev', '--global=false', '--no-audit', '--no-fund'], { env: { INIT_CWD: ROOT } });
+    const command = isWhole ? ['install', '--no-save'] : ['ci'];
+    npm([...command, '--include=dev', '--global=false', '--no-audit', '--no-fund'], { env: { INIT_CWD: ROOT } });
 }
 
 const onPath = (...names) =>

@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { temporaryFolder } from '../../test/boardProcess';
 import { logo, logoAd, program, score, upload, wish } from '../../test/boardRequests';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { WIRE_LIMITS } from '../../core/protocol/limits';
 import { logo, logoAd, message, program, score, upload, wish } from '../../test/boardRequests';
