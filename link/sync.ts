@@ -7,6 +7,8 @@ import { Session } from './session';
 import type { SyncHost, Target } from './syncHost';
 
 const RETRY_MS = 3000;
+/** An attempt that is younger than this is not given up for a new one. */
+const FRESH_ATTEMPT_MS = 250;
 /** A board that stays out of reach is looked for elsewhere after this many attempts, and then every minute or so. */
 const SEARCH = { after: 2, every: 20 };
 
@@ -21,6 +23,7 @@ export class Sync {
     private retry: ReturnType<typeof setTimeout> | undefined;
     private search: AbortController | undefined;
     private failures = 0;
+    private attemptAt = 0;
 
     constructor(private readonly host: SyncHost) {}
 
@@ -36,7 +39,7 @@ export class Sync {
     /** Call when the network changes or the app comes to the foreground. */
     wake(): void {
         if (this.session) void this.session.beat();
-        else this.connect();
+        else if (!this.client || Math.abs(this.host.now() - this.attemptAt) > FRESH_ATTEMPT_MS) this.connect();
     }
 
     /** The connected client, for calls that are never queued. Throws while there is none. */
@@ -78,11 +81,11 @@ export class Sync {
         this.disconnect();
         const { target, host } = this;
         if (!target) return;
-        const nextAttemptAt = host.now() + RETRY_MS;
+        this.attemptAt = host.now();
         const lost = (error: Error): void => {
             if (this.client !== client) return;
             this.disconnect();
-            this.retry = setTimeout(() => this.connect(), Math.min(RETRY_MS, nextAttemptAt - host.now()));
+            this.retry = setTimeout(() => this.connect(), Math.min(RETRY_MS, this.attemptAt + RETRY_MS - host.now()));
             if (error instanceof LinkError && ++this.failures % SEARCH.every === SEARCH.after)
                 void this.lookFor(target);
             host.onOffline(error);

@@ -79,11 +79,12 @@ export const retryUpload =
  * has control, and rejects with a `LinkError` or a `Refusal`.
  */
 export const addBoard =
-    (address: Address, code?: string): Thunk<Promise<boolean>> =>
+    (address: Address, { boardId, code }: { boardId?: string; code?: string } = {}): Thunk<Promise<boolean>> =>
     async (dispatch, getState, { device, sync }) => {
         const client = device.createNetworkClient({ onStatus: () => undefined, onClose: () => undefined });
         const { status, ...welcome } = await client.handshake(address.host, address.port, {
-            keyFor: (boardId) => selectSavedBoards(getState()).find(({ id }) => id === boardId)?.key,
+            boardId,
+            keyFor: (id) => selectSavedBoards(getState()).find((board) => board.id === id)?.key,
             pairing: { code },
         });
         client.close();

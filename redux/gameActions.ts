@@ -1,7 +1,6 @@
 /** What the scorekeeper can do with games. */
 import { DEFAULT_TEAMS, type Game, newGame, type Setup, type Side } from '../core/model/game';
 import type { Layout } from '../core/model/layout';
-import { LIMITS } from '../core/model/limits';
 import type { Move } from '../core/model/moves';
 import { makeMove, type Play, undoMove } from '../core/model/play';
 import type { SportKey } from '../core/model/sport';
@@ -14,6 +13,7 @@ import { selectActiveBoardId } from './boardsSlice';
 import { contentOf } from './content';
 import { gameBound, gameOpened, gamePlayed, STEPS_PAGE, stepsFetched, stepsPutAway } from './playSlice';
 import { selectSetup, setupRemembered } from './settingsSlice';
+import { shelvedGameDeleted } from './shelfSlice';
 import type { RootState, Thunk } from './state';
 import { teamUsed } from './teamsSlice';
 
@@ -73,10 +73,6 @@ const open =
         dispatch(showScores());
     };
 
-export const SHELF_FULL = `This device holds ${LIMITS.games} games, which is the most. Delete some past games first.`;
-
-export const selectIsShelfFull = (state: RootState): boolean => state.shelf.plays.length >= LIMITS.games;
-
 /** Starts a game in the sport's last format. The game that was in play goes on the shelf. */
 export const startGame =
     (sportKey: SportKey, layoutId: string | null = null): Thunk =>
@@ -93,13 +89,16 @@ export const resumeGame =
         dispatch(shelved ? open(shelved) : showScores());
     };
 
-/** Deletes the game in play. If the board was showing it, it goes blank. */
-export const discardGame = (): Thunk => (dispatch, getState) => {
-    const { play, link } = getState();
-    const isOnShow = link.status?.scene === 'scores' && link.status.game?.id === play.game?.id;
-    dispatch(gameOpened({ play: null, boardId: null, shelved: null }));
-    if (isOnShow) dispatch(wish({ type: 'clean' }));
-};
+/** If the board was showing the game, it goes blank. */
+export const deleteGame =
+    (id: string): Thunk =>
+    (dispatch, getState) => {
+        const { play, link } = getState();
+        if (link.status?.scene === 'scores' && link.status.game?.id === id) dispatch(wish({ type: 'clean' }));
+        dispatch(
+            play.game?.id === id ? gameOpened({ play: null, boardId: null, shelved: null }) : shelvedGameDeleted(id),
+        );
+    };
 
 /**
  * Sends a saved layout and its ads, all or nothing, and only then runs a game on it: the unfinished one of its sport that

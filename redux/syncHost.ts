@@ -11,6 +11,7 @@ import { boardEdited, boardSeen, selectActiveBoard, selectActiveBoardId } from '
 import { selectContent, selectKeepsBoardContent } from './content';
 import { linkLost, linkOpened, refusalChanged, uploadChanged } from './linkSlice';
 import { reconcile } from './reconcile';
+import { selectIsGameOnBoard } from './selectors';
 import type { Device, Dispatch, RootState } from './state';
 import { wishGranted, wishWithdrawn } from './wishesSlice';
 
@@ -23,7 +24,7 @@ export function selectTarget(state: RootState): Target | null {
 }
 
 function selectWanted(state: RootState): Wanted {
-    const game = state.play.boardId === selectActiveBoardId(state) ? state.play.game : null;
+    const game = selectIsGameOnBoard(state) ? state.play.game : null;
     return {
         writer: state.settings.phoneId,
         game,

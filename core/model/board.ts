@@ -30,3 +30,6 @@ export const scheduleSchema = z.object({
     enabled: z.boolean(),
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
+
+export const describePanel = ({ widthPx, heightPx, colourType }: Panel): string =>
+    `${widthPx}×${heightPx}, ${colourType === 'red' ? 'red only' : 'full colour'}`;

@@ -22,7 +22,7 @@ const untilLower = (ms: number, step: number): number => ms % step || step;
 const LAST_MINUTE_MS = 59_900;
 
 /** A down-count rounds up, so that it reads zero only when no time is left. */
-function countdown(ms: number, tenths: boolean, running: boolean, now: number): ClockFace {
+export function countdown(ms: number, tenths: boolean, running: boolean, now: number): ClockFace {
     const left = Math.max(0, ms);
     const text =
         tenths && left <= LAST_MINUTE_MS

@@ -28,6 +28,7 @@ export type Move =
     | ClockMove
     | { type: 'team'; side: Side; name: string; colour: string }
     | { type: 'layout'; layoutId: string | null }
+    | { type: 'reopen' }
     | ({ type: 'setup' } & Setup);
 
 function scored(game: Game, move: ScoreMove): Game {
@@ -160,6 +161,7 @@ export function applyMove(game: Game, move: Move, now: number): Game {
     if (isScoreMove(move)) return ifSound(scored(game, move));
     if (move.type === 'team') return { ...game, [`${move.side}Name`]: move.name, [`${move.side}Colour`]: move.colour };
     if (move.type === 'layout') return { ...game, layoutId: move.layoutId };
+    if (move.type === 'reopen') return { ...game, state: 'active' };
     if (move.type === 'setup') return ifSound(withSetup(game, move, now));
     return game.state === 'finished' ? game : clocked(game, move, now);
 }

@@ -1,11 +1,10 @@
+import { recordNameSchema } from './fields';
 import { LIMITS } from './limits';
 
 export interface Named {
     id: string;
     name: string;
 }
-
-export const NAME_TAKEN = 'Name already used';
 
 /** Equal for names that differ only in case, spacing, invisible marks or the Unicode spelling of their letters. */
 export const nameKey = (name: string): string =>
@@ -35,3 +34,7 @@ export function freeName(wanted: string, records: readonly Named[]): string {
     }
     return name;
 }
+
+/** A form's rule for the name of the record `ownId`, among `records`. */
+export const uniqueNameSchema = (records: readonly Named[], ownId: string): typeof recordNameSchema =>
+    recordNameSchema.refine((name) => !isNameTaken(name, records, ownId), 'Name already used');

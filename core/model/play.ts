@@ -56,6 +56,8 @@ function labelOf(move: Move, before: Game, after: Game): string | null {
             return 'end of break';
         case 'finish':
             return 'Finish';
+        case 'reopen':
+            return 'Play on';
         default:
             return after.period === before.period ? null : `move to ${periodName(after, after.period).short}`;
     }
@@ -81,7 +83,7 @@ function stepOf(label: string, move: Move, before: Game, after: Game, now: numbe
     // A game may be reopened long after Finish, so its clocks come back stopped.
     const from = move.type === 'finish' ? { ...stopped(before, now), state: 'active' as const } : before;
     const keys = changedKeys(from, after);
-    const touchesClocks = clocksDiffer(from, after) || from.period !== after.period;
+    const touchesClocks = move.type === 'reopen' || clocksDiffer(from, after) || from.period !== after.period;
     const kept = touchesClocks ? [...keys, ...CLOCK_KEYS, 'format' as const] : keys;
     return { label, before: Object.fromEntries(kept.map((key) => [key, from[key]])) };
 }

@@ -27,6 +27,13 @@ export function readGameTime(typed: string): TypedTime {
     return { ms: Math.min(total(minutes, seconds, tenths), LIMITS.clockMs) };
 }
 
+/** Reads the length of a period or a break, which is minutes: `90`, `12:30`, `12.30` or `12.5`. */
+export function readLength(typed: string): TypedTime {
+    const text = clean(typed).replace(/\s*min\w*$/i, '');
+    if (/^\d{1,3}([.,]\d)?$/.test(text)) return { ms: Math.round(Number(text.replace(',', '.')) * 60_000) };
+    return /^\d+[:.,;]\d+$/.test(text) ? readGameTime(text) : { error: 'Type minutes, such as 15 or 12:30' };
+}
+
 /** Reads a shot time, which is seconds. */
 export function readShotTime(typed: string, maxSeconds: number): TypedTime {
     const [, seconds, tenths] = /^(?:0?:)?(\d{1,3})(?:[.,](\d))?$/.exec(clean(typed)) ?? [];

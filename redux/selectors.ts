@@ -1,0 +1,31 @@
+/** Selectors that join slices. */
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { Game } from '../core/model/game';
+
+import { selectActiveBoardId } from './boardsSlice';
+import { selectHasLiveGame } from './linkSlice';
+import { selectGame } from './playSlice';
+import { selectShelvedGames } from './shelfSlice';
+import type { RootState } from './state';
+
+/** Whether the game in play is the one that the active board is sent. */
+export const selectIsGameOnBoard = (state: RootState): boolean =>
+    state.play.game !== null && state.play.boardId === selectActiveBoardId(state);
+
+/** Whether the board's live game is the one in play. */
+export const selectLiveGameInPlay = (state: RootState): boolean =>
+    selectHasLiveGame(state) && state.link.status?.game?.id === state.play.game?.id;
+
+/** The game in play, then the shelf's. */
+const selectAllGames = createSelector([selectGame, selectShelvedGames], (game, shelved): Game[] =>
+    game ? [game, ...shelved] : shelved,
+);
+
+export const selectUnfinishedGames = createSelector([selectAllGames], (games) =>
+    games.filter(({ state }) => state !== 'finished'),
+);
+
+export const selectFinishedGames = createSelector([selectAllGames], (games) =>
+    games.filter(({ state }) => state === 'finished').sort((a, b) => b.createdAt - a.createdAt),
+);

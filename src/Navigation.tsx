@@ -1,0 +1,129 @@
+import {
+    DarkTheme,
+    DefaultTheme,
+    type LinkingOptions,
+    NavigationContainer,
+    useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+
+import { selectActiveBoardId } from '../redux/boardsSlice';
+import { useAppStore } from '../redux/hooks';
+import { selectIsGameOnBoard } from '../redux/selectors';
+import type { RootState } from '../redux/state';
+
+import { IconButton } from './components/Kit/IconButton';
+import { ConnectionChip } from './components/Link/ConnectionChip';
+import { ClockSiren } from './components/Scoreboard/ClockSiren';
+import { PeriodStepper } from './components/Scoreboard/PeriodStepper';
+import { later, loadLaterParts } from './later';
+import type { Routes } from './routes';
+import { ConnectScreen } from './screens/ConnectScreen';
+import { HomeScreen } from './screens/HomeScreen';
+import { ScoreboardScreen } from './screens/ScoreboardScreen';
+import { SportPickerScreen } from './screens/SportPickerScreen';
+import { useTheme } from './theme';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+// eslint-disable-next-line @typescript-eslint/no-explicit-any -- each screen types its own route
+const SCREENS: Record<keyof Routes, [title: string, path: string, component: ComponentType<any>]> = {
+    Home: ['LED Scoreboard', '', HomeScreen],
+    Connect: ['Connect', 'connect', ConnectScreen],
+    SportPicker: ['Pick a sport', 'sports', SportPickerScreen],
+    Scoreboard: ['Scoreboard', 'game', ScoreboardScreen],
+    Format: ['Game format', 'format', later((parts) => parts.FormatScreen)],
+    PastGames: ['Past games', 'games', later((parts) => parts.PastGamesScreen)],
+    Ads: ['Sponsor ads', 'ads', later((parts) => parts.AdsScreen)],
+    AdEditor: ['Ad', 'ad', later((parts) => parts.AdEditorScreen)],
+    ProofOfPlay: ['Proof of play', 'plays', later((parts) => parts.ProofOfPlayScreen)],
+    Sign: ['Sign mode', 'sign', later((parts) => parts.SignScreen)],
+    ProgramEditor: ['Program', 'program', later((parts) => parts.ProgramEditorScreen)],
+    Layouts: ['Layouts', 'layouts', later((parts) => parts.LayoutsScreen)],
+    LayoutEditor: ['Layout', 'layout', later((parts) => parts.LayoutEditorScreen)],
+    Controls: ['Board Controls', 'controls', later((parts) => parts.ControlsScreen)],
+    Settings: ['Settings', 'settings', later((parts) => parts.SettingsScreen)],
+};
+const NAMES = Object.keys(SCREENS) as (keyof Routes)[];
+
+const isWeb = Platform.OS === 'web';
+
+/** Only so that the browser's Back button goes back one screen: the app always opens where `firstScreen` says. */
+const linking: LinkingOptions<Routes> = {
+    enabled: isWeb,
+    prefixes: [],
+    config: { initialRouteName: 'Home', screens: Object.fromEntries(NAMES.map((name) => [name, SCREENS[name][1]])) },
+};
+
+function firstScreen(state: RootState): 'Connect' | 'Scoreboard' | null {
+    if (selectActiveBoardId(state) === null) return 'Connect';
+    return selectIsGameOnBoard(state) && state.play.game?.state !== 'finished' ? 'Scoreboard' : null;
+}
+
+/** Long enough for the first screen to be drawn and tapped. */
+const LATER_PARTS_MS = 600;
+
+export function Navigation(): ReactNode {
+    const theme = useTheme();
+    const store = useAppStore();
+    const navigation = useNavigationContainerRef<Routes>();
+    const [first] = useState(() => firstScreen(store.getState()));
+    useEffect(() => {
+        const timer = setTimeout(() => void loadLaterParts(), LATER_PARTS_MS);
+        return () => clearTimeout(timer);
+    }, []);
+
+    const base = theme.dark ? DarkTheme : DefaultTheme;
+    const colors = {
+        ...base.colors,
+        primary: theme.accent,
+        background: theme.ground,
+        card: theme.ground,
+        text: theme.text,
+    };
+    return (
+        <NavigationContainer
+            ref={navigation}
+            theme={{ ...base, colors }}
+            linking={linking}
+            initialState={{ routes: [{ name: 'Home' }, ...(first && !isWeb ? [{ name: first }] : [])] }}
+            // A browser needs an entry in its history to go back to.
+            onReady={() => first && isWeb && navigation.navigate(first)}
+        >
+            <Stack.Navigator
+                screenOptions={({ navigation: { goBack } }) => ({
+                    headerTitleAlign: 'center',
+                    headerShadowVisible: false,
+                    headerBackButtonDisplayMode: 'minimal',
+                    headerTintColor: theme.accent,
+                    headerTitleStyle: { color: theme.text, fontWeight: '700' },
+                    ...(isWeb && {
+                        headerStyle: { backgroundColor: theme.ground, height: 52 },
+                        headerLeft: ({ canGoBack }) =>
+                            canGoBack && <IconButton icon="arrow-back" label="Back" testID="back" onPress={goBack} />,
+                    }),
+                })}
+            >
+                {NAMES.map((name) => (
+                    <Stack.Screen
+                        key={name}
+                        name={name}
+                        component={SCREENS[name][2]}
+                        options={{
+                            title: SCREENS[name][0],
+                            ...(name === 'Scoreboard' && {
+                                headerTitle: () => <PeriodStepper />,
+                                headerRight: () => <ConnectionChip compact />,
+                                // A thumb that slides off a scoring button must not leave the game.
+                                gestureEnabled: false,
+                            }),
+                        }}
+                    />
+                ))}
+            </Stack.Navigator>
+            <ClockSiren />
+        </NavigationContainer>
+    );
+}

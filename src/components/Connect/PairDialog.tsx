@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+
+import { pairingCodeSchema } from '../../../core/protocol/messages';
+import { Dialog } from '../Kit/Dialog';
+import { Label } from '../Kit/Label';
+import { NUMERIC, TextField } from '../Kit/TextField';
+
+interface PairDialogProps {
+    busy: boolean;
+    error: string | undefined;
+    onPair(code: string): void;
+    onClose(): void;
+}
+
+export function PairDialog({ busy, error, onPair, onClose }: PairDialogProps): ReactNode {
+    const [typed, setTyped] = useState('');
+    const [isMistyped, setMistyped] = useState(false);
+    const pair = (): void => {
+        const code = pairingCodeSchema.safeParse(typed.normalize('NFKC').replace(/[\s-]/g, '')).data;
+        setMistyped(code === undefined);
+        if (code) onPair(code);
+    };
+    return (
+        <Dialog
+            title="Enter the pairing code"
+            action={{ label: 'Pair', testID: 'connect-pair', disabled: busy, onPress: pair }}
+            onClose={onClose}
+        >
+            <Label>
+                A phone that already uses this board shows the code in Settings. The board program prints it too.
+            </Label>
+            <TextField
+                label="Six-digit code"
+                value={typed}
+                error={isMistyped ? 'The code has six digits' : error}
+                autoFocus
+                {...NUMERIC}
+                testID="connect-code"
+                onChangeText={setTyped}
+                onSubmitEditing={pair}
+            />
+        </Dialog>
+    );
+}

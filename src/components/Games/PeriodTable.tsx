@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { type Game, SIDES } from '../../../core/model/game';
+import { periodName } from '../../../core/model/periods';
+import { periodEntries, scoringOf } from '../../../core/model/scoring';
+import { DIGITS, SPACE, useTheme } from '../../theme';
+import { Label, TIGHT } from '../Kit/Label';
+
+function Column({ heading, cells, strong }: { heading: string; cells: string[]; strong?: boolean }): ReactNode {
+    return (
+        <View accessible aria-label={`${heading}: ${cells.join(' to ')}`} role="group" style={styles.column}>
+            <Label size="small" tone="quiet" {...TIGHT} style={styles.cell}>
+                {heading}
+            </Label>
+            {cells.map((cell, index) => (
+                <Label key={index} size={strong ? 'heading' : 'body'} {...TIGHT} style={[styles.cell, DIGITS]}>
+                    {cell || '–'}
+                </Label>
+            ))}
+        </View>
+    );
+}
+
+/** Each side's score by period. */
+export function PeriodTable({ game }: { game: Game }): ReactNode {
+    const theme = useTheme();
+    const [home = [], away = []] = SIDES.map((side) => periodEntries(game, side));
+    return (
+        <View testID="period-table" style={styles.table}>
+            <View style={styles.names}>
+                {SIDES.map((side) => (
+                    <View key={side} style={[styles.name, { borderLeftColor: game[`${side}Colour`] }]}>
+                        <Label size="strong" {...TIGHT} style={styles.cell}>
+                            {game[`${side}Name`]}
+                        </Label>
+                    </View>
+                ))}
+            </View>
+            <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.periods}>
+                {home.map((entry, index) => (
+                    <Column
+                        key={index}
+                        heading={periodName(game, index + 1).short}
+                        cells={[entry, away[index] ?? '']}
+                    />
+                ))}
+            </ScrollView>
+            <View style={[styles.total, { borderLeftColor: theme.line }]}>
+                <Column
+                    strong
+                    heading={game.format.sets ? 'Sets' : 'Total'}
+                    cells={SIDES.map((side) => scoringOf(game).result(game, side))}
+                />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    table: { flexDirection: 'row', alignItems: 'flex-end' },
+    names: { maxWidth: '34%' },
+    name: { borderLeftWidth: 5, paddingHorizontal: SPACE.sm },
+    periods: { flexGrow: 1, justifyContent: 'flex-end' },
+    column: { alignItems: 'center', paddingHorizontal: 6 },
+    cell: { lineHeight: 28 },
+    total: { borderLeftWidth: StyleSheet.hairlineWidth, marginLeft: SPACE.xs },
+});

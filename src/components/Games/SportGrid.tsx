@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPORT_KEYS, type SportKey, SPORTS } from '../../../core/model/sport';
+import { RADIUS, SPACE, useTheme } from '../../theme';
+import { Icon } from '../Kit/Icon';
+import { Label } from '../Kit/Label';
+import { Line } from '../Kit/Line';
+import { Tap } from '../Kit/Tap';
+
+import { sportIcon } from './sportIcons';
+
+interface SportGridProps {
+    /** A line under each sport's name. */
+    detail?(key: SportKey): string;
+    onPick(key: SportKey): void;
+}
+
+export function SportGrid({ detail, onPick }: SportGridProps): ReactNode {
+    const theme = useTheme();
+    return (
+        <Line wrap>
+            {SPORT_KEYS.map((key) => (
+                <Tap
+                    key={key}
+                    testID={`sport-${key}`}
+                    style={[styles.sport, { backgroundColor: theme.card }]}
+                    onPress={() => onPick(key)}
+                >
+                    <Icon name={sportIcon(key)} size={36} tone="accent" />
+                    <Label size="heading">{SPORTS[key].name}</Label>
+                    {detail && (
+                        <Label size="small" tone="quiet">
+                            {detail(key)}
+                        </Label>
+                    )}
+                </Tap>
+            ))}
+        </Line>
+    );
+}
+
+const styles = StyleSheet.create({
+    sport: { flexGrow: 1, flexBasis: '40%', gap: 2, padding: SPACE.md, borderRadius: RADIUS.tile },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { inkOn } from '../../../core/draw/colour';
+import { RADIUS, SPACE, useTheme } from '../../theme';
+
+import { Label } from './Label';
+import { Line } from './Line';
+import { Tap } from './Tap';
+
+interface ChoiceProps<Value> {
+    label: string;
+    options: readonly { value: Value; label: string }[];
+    value: Value;
+    onChange(value: Value): void;
+    /** Each option's id is this, a hyphen and its value. */
+    testID?: string;
+}
+
+/** One of a few options, all in view. */
+export function Choice<Value>({ label, options, value, onChange, testID }: ChoiceProps<Value>): ReactNode {
+    const theme = useTheme();
+    return (
+        <View style={styles.group}>
+            <Label size="small" tone="quiet">
+                {label}
+            </Label>
+            <Line wrap role="radiogroup" aria-label={label}>
+                {options.map((option) => {
+                    const isChosen = option.value === value;
+                    const backgroundColor = isChosen ? theme.accent : theme.control;
+                    return (
+                        <Tap
+                            key={option.label}
+                            role="radio"
+                            aria-checked={isChosen}
+                            testID={testID && `${testID}-${String(option.value)}`}
+                            style={[styles.option, { backgroundColor }]}
+                            onPress={() => onChange(option.value)}
+                        >
+                            <Label size="strong" colour={inkOn(backgroundColor)}>
+                                {option.label}
+                            </Label>
+                        </Tap>
+                    );
+                })}
+            </Line>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    group: { gap: SPACE.xs },
+    option: { flexGrow: 1, paddingHorizontal: SPACE.md, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { type Tone, TYPE, useTheme } from '../../theme';
+
+interface LabelProps extends TextProps {
+    size?: keyof typeof TYPE;
+    tone?: Tone;
+    /** For text on a colour that is not the theme's. */
+    colour?: string;
+}
+
+/** All text. It grows with the system's text size. */
+export function Label({ size = 'body', tone = 'text', colour, style, ...rest }: LabelProps): ReactNode {
+    const theme = useTheme();
+    return <Text maxFontSizeMultiplier={2} style={[TYPE[size], { color: colour ?? theme[tone] }, style]} {...rest} />;
+}
+
+/** For text in a control that cannot grow, as on the scoring screen. */
+export const TIGHT = { numberOfLines: 1, maxFontSizeMultiplier: 1.2, adjustsFontSizeToFit: true } satisfies TextProps;

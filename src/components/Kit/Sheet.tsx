@@ -1,0 +1,67 @@
+import BottomSheet, {
+    BottomSheetBackdrop,
+    type BottomSheetBackdropProps,
+    BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect } from 'react';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACE, useTheme } from '../../theme';
+
+import { IconButton } from './IconButton';
+import { Label } from './Label';
+import { Line } from './Line';
+import { COLUMN_STYLE } from './Screen';
+
+const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+);
+
+interface SheetProps {
+    title: string;
+    onClose(): void;
+    children: ReactNode;
+}
+
+/** Rises over its parent while it is mounted, as high as its content needs. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+    const theme = useTheme();
+    const { bottom } = useSafeAreaInsets();
+    useEffect(() => {
+        if (Platform.OS !== 'android') return;
+        const back = BackHandler.addEventListener('hardwareBackPress', () => {
+            onClose();
+            return true;
+        });
+        return () => back.remove();
+    }, [onClose]);
+    return (
+        <BottomSheet
+            enablePanDownToClose
+            accessible={false}
+            backdropComponent={Backdrop}
+            backgroundStyle={{ backgroundColor: theme.dark ? theme.card : theme.ground, borderRadius: RADIUS.tile }}
+            handleIndicatorStyle={{ backgroundColor: theme.quiet }}
+            onClose={onClose}
+        >
+            <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[COLUMN_STYLE, { gap: SPACE.md, paddingBottom: bottom + SPACE.lg }]}
+            >
+                <Line style={styles.heading}>
+                    <Label size="heading" role="heading" style={styles.title}>
+                        {title}
+                    </Label>
+                    <IconButton icon="close" label="Close" testID="sheet-close" onPress={onClose} />
+                </Line>
+                {children}
+            </BottomSheetScrollView>
+        </BottomSheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    heading: { alignItems: 'center', marginBottom: -SPACE.sm },
+    title: { flex: 1 },
+});

@@ -1,0 +1,88 @@
+import type { ReactNode, Ref } from 'react';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { RADIUS, SPACE, TOUCH, TYPE, useTheme } from '../../theme';
+
+import { Label } from './Label';
+
+interface TextFieldProps extends TextInputProps {
+    label: string;
+    error?: string;
+    hint?: string;
+    /** Shares a row equally with its neighbours. */
+    grow?: boolean;
+    ref?: Ref<TextInput>;
+}
+
+/** A text box with its label above, and its error or hint below. */
+export function TextField({ label, error, hint, grow, style, ...input }: TextFieldProps): ReactNode {
+    const theme = useTheme();
+    const colours = {
+        color: theme.text,
+        backgroundColor: theme.ground,
+        borderColor: error ? theme.danger : theme.line,
+    };
+    return (
+        <View style={[styles.field, grow && styles.grow]}>
+            <Label size="small" tone="quiet">
+                {label}
+            </Label>
+            <TextInput
+                aria-label={label}
+                placeholderTextColor={theme.quiet}
+                maxFontSizeMultiplier={2}
+                style={[styles.input, input.multiline && styles.tall, colours, style]}
+                {...input}
+            />
+            {!!(error ?? hint) && (
+                <Label size="note" tone={error ? 'danger' : 'quiet'} role={error ? 'alert' : undefined}>
+                    {error ?? hint}
+                </Label>
+            )}
+        </View>
+    );
+}
+
+interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+    control: Control<Values, unknown, Output>;
+    name: FieldPath<Values>;
+}
+
+/** A `TextField` for one text value of a react-hook-form form. */
+export function FormField<Values extends FieldValues, Output>({
+    control,
+    name,
+    ...rest
+}: FormFieldProps<Values, Output>): ReactNode {
+    const {
+        field: { ref, value, onChange, onBlur },
+        fieldState,
+    } = useController({ control, name });
+    return (
+        <TextField
+            ref={ref}
+            value={value ?? ''}
+            onChangeText={onChange}
+            onBlur={onBlur}
+            error={fieldState.error?.message}
+            {...rest}
+        />
+    );
+}
+
+/** For a field that takes a whole number. */
+export const NUMERIC = { inputMode: 'numeric', selectTextOnFocus: true } satisfies TextInputProps;
+
+const styles = StyleSheet.create({
+    field: { gap: SPACE.xs },
+    grow: { flex: 1 },
+    input: {
+        ...TYPE.body,
+        minHeight: TOUCH,
+        paddingHorizontal: SPACE.md,
+        borderWidth: 1,
+        borderRadius: RADIUS.control,
+    },
+    tall: { minHeight: 2 * TOUCH, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+});

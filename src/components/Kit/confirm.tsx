@@ -1,0 +1,41 @@
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { Dialog } from './Dialog';
+import { Label } from './Label';
+
+interface Question {
+    title: string;
+    text: string;
+    /** The button that says yes. Without one the dialog only tells. */
+    yes?: string;
+    no?: string;
+    danger?: boolean;
+}
+
+type Asked = Question & { answer(yes: boolean): void };
+
+let show: ((asked: Asked) => void) | undefined;
+
+/** Asks in a dialog of our own, since `Alert.alert` does nothing in a browser. Resolves with whether the user said yes. */
+export const confirm = (question: Question): Promise<boolean> =>
+    new Promise((answer) => show?.({ ...question, answer }));
+
+export function ConfirmHost(): ReactNode {
+    const [asked, setAsked] = useState<Asked | null>(null);
+    useEffect(() => {
+        show = setAsked;
+    }, []);
+    if (!asked) return null;
+    const close = (yes: boolean): void => {
+        setAsked(null);
+        asked.answer(yes);
+    };
+    const { title, text, yes, no, danger } = asked;
+    const action =
+        yes === undefined ? undefined : { label: yes, testID: 'confirm', danger, onPress: () => close(true) };
+    return (
+        <Dialog title={title} action={action} cancelLabel={no} onClose={() => close(false)}>
+            <Label>{text}</Label>
+        </Dialog>
+    );
+}

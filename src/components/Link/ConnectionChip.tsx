@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { selectActiveBoardId, selectIsDemo } from '../../../redux/boardsSlice';
+import { useAppSelector } from '../../../redux/hooks';
+import type { RootState } from '../../../redux/state';
+import { useRoutes } from '../../routes';
+import { SPACE, type Tone, TOUCH, useTheme } from '../../theme';
+import { Icon, type IconName } from '../Kit/Icon';
+import { Label } from '../Kit/Label';
+import { Tap } from '../Kit/Tap';
+
+const LOOKS = {
+    Connected: ['wifi', 'go'],
+    Searching: ['wifi-find', 'caution'],
+    Offline: ['wifi-off', 'danger'],
+    Demo: ['smart-display', 'accent'],
+} satisfies Record<string, [IconName, Tone]>;
+
+function selectConnection(state: RootState): keyof typeof LOOKS {
+    const { phase, scanning } = state.link;
+    if (scanning) return 'Searching';
+    if (selectIsDemo(state)) return 'Demo';
+    if (selectActiveBoardId(state) === null || phase === 'offline') return 'Offline';
+    return phase === 'connected' ? 'Connected' : 'Searching';
+}
+
+/** How the phone stands with its board. It leads to Connect. */
+export function ConnectionChip({ compact }: { compact?: boolean }): ReactNode {
+    const theme = useTheme();
+    const routes = useRoutes();
+    const connection = useAppSelector(selectConnection);
+    const [icon, tone] = LOOKS[connection];
+    return (
+        <Tap
+            label={`${connection}. Choose a board`}
+            testID={compact ? 'connection-icon' : 'connection-chip'}
+            style={compact ? styles.compact : [styles.chip, { backgroundColor: theme.card }]}
+            onPress={() => routes.navigate('Connect')}
+        >
+            <Icon name={icon} size={22} tone={tone} />
+            <Label size="strong" tone={tone} maxFontSizeMultiplier={compact ? 1 : 2} style={compact && styles.tiny}>
+                {connection}
+            </Label>
+        </Tap>
+    );
+}
+
+const styles = StyleSheet.create({
+    chip: { flexDirection: 'row', gap: SPACE.sm, paddingHorizontal: SPACE.lg, borderRadius: TOUCH / 2 },
+    compact: { width: 64 },
+    tiny: { fontSize: 11 },
+});

@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { retryUpload } from '../../../redux/boardActions';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { refusalChanged } from '../../../redux/linkSlice';
+import type { RootState } from '../../../redux/state';
+import { useRoutes } from '../../routes';
+import { Notice } from '../Kit/Notice';
+
+import { BusyNotice } from './BusyNotice';
+
+export const UPLOAD_FAILED = 'Upload failed – retry';
+
+const selectNews = (state: RootState) => {
+    const { phase, problem, upload, refusal, phoneSaveFailed, status } = state.link;
+    return {
+        isOffline: phase === 'offline',
+        boardSaveFailed: phase === 'connected' && status?.saveFailed === true,
+        failedUpload: upload.phase === 'failed' ? upload : null,
+        problem,
+        refusal,
+        phoneSaveFailed,
+    };
+};
+
+/** Whatever is wrong between the phone and its board, on the screen that is in view. */
+export function LinkNotices(): ReactNode {
+    const dispatch = useAppDispatch();
+    const routes = useRoutes();
+    const news = useAppSelector(selectNews, shallowEqual);
+    if (!useIsFocused()) return null;
+
+    const retry = { label: 'Retry', testID: 'upload-retry', onPress: () => dispatch(retryUpload()) };
+    return (
+        <>
+            {news.isOffline && (
+                <Notice icon="wifi-off" text="Board offline – changes will send on reconnect" testID="offline-banner" />
+            )}
+            {news.isOffline && news.problem !== null && (
+                <Notice
+                    icon="error-outline"
+                    text={news.problem}
+                    action={{ label: 'Connect', onPress: () => routes.navigate('Connect') }}
+                />
+            )}
+            <BusyNotice />
+            {news.failedUpload && (
+                <Notice
+                    icon="sync-problem"
+                    text={[UPLOAD_FAILED, news.failedUpload.reason ?? []].flat().join('. ')}
+                    action={retry}
+                />
+            )}
+            {news.refusal !== null && (
+                <Notice
+                    icon="error-outline"
+                    text={news.refusal}
+                    action={{ label: 'OK', onPress: () => dispatch(refusalChanged(null)) }}
+                />
+            )}
+            {news.phoneSaveFailed && (
+                <Notice
+                    icon="sd-card-alert"
+                    text="Not saved on this device. Free some space; it keeps trying."
+                    testID="save-banner"
+                />
+            )}
+            {news.boardSaveFailed && <Notice icon="sd-card-alert" text="The board can’t save. Its disk may be full." />}
+        </>
+    );
+}

@@ -1,0 +1,81 @@
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { paint } from '../../../core/draw/paint';
+import { arrange, describePicture } from '../../../core/draw/picture';
+import { logoIdsOf } from '../../../core/model/element';
+import type { Slide } from '../../../core/model/slide';
+import { selectPanel } from '../../../redux/boardsSlice';
+import { useAppSelector } from '../../../redux/hooks';
+import { useLogos } from '../../hooks/useLogos';
+import { useTimed } from '../../hooks/useTimed';
+import { FIXED } from '../../theme';
+
+import { LedPanel } from './LedPanel';
+
+const BEZEL = 3;
+
+function logoIdsOfSlide(slide: Slide): string[] {
+    if (slide.kind === 'ad') return logoIdsOf(slide.ad.blocks);
+    return slide.kind === 'scores' ? logoIdsOf(slide.layout?.elements ?? []) : [];
+}
+
+interface SlideViewProps {
+    /** Keep its identity from one render to the next: it is drawn again whenever that changes. */
+    slide: Slide;
+    /** Sets the room for the picture, which is centred in it. By default it takes the whole width. */
+    style?: StyleProp<ViewStyle>;
+    glow?: number;
+    /** Spoken in place of the picture's text. */
+    label?: string;
+    testID?: string;
+    /** Laid over the LEDs, edge to edge. `scale` is points to an LED. */
+    overlay?(scale: number): ReactNode;
+}
+
+/** A slide as the active board would show it, pixel for pixel. Clocks run and text scrolls. */
+export function SlideView({ slide, style, glow, label, testID, overlay }: SlideViewProps): ReactNode {
+    const panel = useAppSelector(selectPanel);
+    const logos = useLogos(logoIdsOfSlide(slide));
+    const picture = useTimed(useCallback((now) => arrange(slide, panel, now), [slide, panel]));
+    const frame = useMemo(() => paint(picture, panel, logos), [picture, panel, logos]);
+    const [room, setRoom] = useState({ width: 0, height: 0 });
+    const scale = Math.min((room.width - 2 * BEZEL) / panel.widthPx, (room.height - 2 * BEZEL) / panel.heightPx);
+    const ownShape = !style && { width: '100%' as const, aspectRatio: panel.widthPx / panel.heightPx };
+    return (
+        <View style={[ownShape, style]} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+            <View
+                accessible
+                role="img"
+                aria-label={label ?? (describePicture(picture) || 'Blank')}
+                testID={testID}
+                style={styles.layer}
+            >
+                {scale > 0 && (
+                    <View style={styles.bezel}>
+                        <LedPanel frame={frame} scale={scale} glow={glow} />
+                    </View>
+                )}
+            </View>
+            {overlay && scale > 0 && (
+                <View style={styles.layer}>
+                    <View style={{ width: panel.widthPx * scale, height: panel.heightPx * scale }}>
+                        {overlay(scale)}
+                    </View>
+                </View>
+            )}
+        </View>
+    );
+}
+
+/** A `style` for a picture of the whole width that is at most `maxHeight` high. */
+export function usePictureRoom(maxHeight: number): ViewStyle {
+    const { widthPx, heightPx } = useAppSelector(selectPanel);
+    const shape = widthPx / heightPx;
+    return { width: '100%', maxWidth: maxHeight * shape, aspectRatio: shape, alignSelf: 'center' };
+}
+
+const styles = StyleSheet.create({
+    layer: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+    bezel: { padding: BEZEL, borderRadius: 2 * BEZEL, backgroundColor: FIXED.bezel },
+});

@@ -1,0 +1,136 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { tapFeedback } from '../../../platform/haptics';
+import { prepareSiren } from '../../../platform/siren';
+import { playAds, soundBoardSiren } from '../../../redux/boardActions';
+import { selectAdCount } from '../../../redux/content';
+import { undo } from '../../../redux/gameActions';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../../redux/hooks';
+import { selectCanCommand, selectIsBusy } from '../../../redux/linkSlice';
+import { selectUndoLabel } from '../../../redux/playSlice';
+import { selectIsGameOnBoard } from '../../../redux/selectors';
+import type { RootState } from '../../../redux/state';
+import { useRoutes } from '../../routes';
+import { FIXED } from '../../theme';
+
+import { Key, keyRows } from './Key';
+import { wantSiren } from './sirenSources';
+import { useGame, useMove } from './useGame';
+
+function UndoKey(): ReactNode {
+    const dispatch = useAppDispatch();
+    const last = useAppSelector(selectUndoLabel);
+    return (
+        <Key
+            grow={1.9}
+            face="Undo"
+            faceSize={17}
+            caption={last ?? 'nothing yet'}
+            label={`Undo ${last ?? ''}`.trim()}
+            disabled={last === null}
+            testID="undo"
+            onPress={() => {
+                dispatch(undo());
+                tapFeedback(1);
+            }}
+        />
+    );
+}
+
+function BreakKey(): ReactNode {
+    const move = useMove();
+    const stage = useGame((game) => ({ isOn: game.breakMs !== null, isFinished: game.state === 'finished' }));
+    return stage?.isOn ? (
+        <Key icon="timer-off" caption="End break" testID="break-end" onPress={() => move({ type: 'endBreak' })} />
+    ) : (
+        <Key
+            icon="hourglass-top"
+            caption="Break"
+            label="Start the break countdown"
+            disabled={stage?.isFinished}
+            testID="break-start"
+            onPress={() => {
+                move({ type: 'startBreak' });
+                prepareSiren();
+            }}
+        />
+    );
+}
+
+/** Ads are never queued, so the key says why it is off. */
+function selectWhyNoAds(state: RootState): string | null {
+    if (selectAdCount(state) === 0) return null;
+    if (!selectCanCommand(state)) return selectIsBusy(state) ? 'Board busy' : 'Offline';
+    return selectIsGameOnBoard(state) ? null : 'Not on board';
+}
+
+function AdsKey(): ReactNode {
+    const store = useAppStore();
+    const routes = useRoutes();
+    const whyNot = useAppSelector(selectWhyNoAds);
+    const play = (): void => {
+        const state = store.getState();
+        const layoutId = state.play.game?.layoutId ?? '';
+        if (selectAdCount(state) > 0) void store.dispatch(playAds());
+        else if (state.ads.ids.length === 0) routes.navigate('AdEditor');
+        else if (state.layouts.entities[layoutId]) routes.navigate('LayoutEditor', { id: layoutId });
+        else routes.navigate('Ads');
+    };
+    return (
+        <Key
+            icon="storefront"
+            caption={whyNot ?? 'Play ads'}
+            label={whyNot ? `Play ads: ${whyNot}` : undefined}
+            disabled={whyNot !== null}
+            testID="play-ads"
+            onPress={play}
+        />
+    );
+}
+
+/** The board's siren is renewed while the key is held, so it stops by itself if the phone is lost. */
+const SIREN = { lastsMs: 700, renewMs: 250 };
+
+function SirenKey(): ReactNode {
+    const dispatch = useAppDispatch();
+    const isOn = useGame((game) => game.format.siren) === true;
+    const [isHeld, setHeld] = useState(false);
+    useEffect(() => {
+        if (!isHeld) return;
+        const renew = (): void => dispatch(soundBoardSiren(SIREN.lastsMs));
+        const timer = setInterval(renew, SIREN.renewMs);
+        renew();
+        wantSiren('button', true);
+        return () => {
+            clearInterval(timer);
+            dispatch(soundBoardSiren(0));
+            wantSiren('button', false);
+        };
+    }, [isHeld, dispatch]);
+    return (
+        <Key
+            icon={isOn ? 'volume-up' : 'volume-off'}
+            caption={isOn ? 'Hold: siren' : 'Siren off'}
+            colour={isHeld ? FIXED.lamp : undefined}
+            disabled={!isOn}
+            testID="siren"
+            onPressIn={prepareSiren}
+            // A brush of the thumb is not a hold.
+            delayLongPress={150}
+            onLongPress={() => setHeld(true)}
+            onPressOut={() => setHeld(false)}
+        />
+    );
+}
+
+export function ActionKeys(): ReactNode {
+    return (
+        <View style={keyRows.row}>
+            <UndoKey />
+            <BreakKey />
+            <AdsKey />
+            <SirenKey />
+        </View>
+    );
+}

@@ -1,0 +1,162 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { hasRunOut, isRunning } from '../../../core/model/clock';
+import { shotFace, timerFace } from '../../../core/model/clockFace';
+import type { Game } from '../../../core/model/game';
+import { periodName } from '../../../core/model/periods';
+import { prepareSiren } from '../../../platform/siren';
+import { useTimed } from '../../hooks/useTimed';
+import { useRoutes } from '../../routes';
+import { FIXED, RADIUS, SPACE, useTheme } from '../../theme';
+import { Button } from '../Kit/Button';
+import { Icon } from '../Kit/Icon';
+import { Label, TIGHT } from '../Kit/Label';
+import { Tap } from '../Kit/Tap';
+
+import { TargetKey } from './BallPad';
+import { ClockDialog } from './ClockDialog';
+import { ClockReading } from './ClockReading';
+import { Key, keyRows } from './Key';
+import { useClocks, useMove } from './useGame';
+
+function StartKey({ game }: { game: Game }): ReactNode {
+    const theme = useTheme();
+    const move = useMove();
+    const { running, over } = useTimed(
+        useCallback(
+            (now) => {
+                const isOn = isRunning(game, now);
+                const endsAt =
+                    isOn && game.direction === 'down' ? (game.timerStartedAt ?? now) + game.timerMs : Infinity;
+                return { running: isOn, over: hasRunOut(game, now) && game.breakMs === null, changesAt: endsAt };
+            },
+            [game],
+        ),
+    );
+    const start = game.breakMs === null ? 'Start' : `Start ${periodName(game, game.period + 1).short}`;
+    const caption = over ? 'Time is up' : running ? 'Pause' : start;
+    return (
+        <Key
+            grow={1.5}
+            icon={running ? 'pause' : 'play-arrow'}
+            faceSize={26}
+            caption={caption}
+            colour={over ? undefined : running ? FIXED.lamp : theme.go}
+            testID="clock-toggle"
+            onPress={() => {
+                move({ type: 'toggleClock' });
+                if (game.format.siren) prepareSiren();
+            }}
+        />
+    );
+}
+
+function ShotKeys({ game, onEdit }: { game: Game; onEdit(): void }): ReactNode {
+    const move = useMove();
+    const { shot } = game.format;
+    if (!shot?.on) return null;
+    const reset = (seconds: number, short: boolean, testID: string): ReactNode => (
+        <Key
+            face={String(seconds)}
+            faceSize={20}
+            caption="Reset"
+            label={`Reset the shot clock to ${seconds}`}
+            testID={testID}
+            onPress={() => move({ type: 'resetShot', short })}
+        />
+    );
+    return (
+        <View style={keyRows.row}>
+            <Tap
+                accessibilityHint="Sets the shot clock"
+                testID="shot-edit"
+                style={[styles.window, styles.shot]}
+                onPress={onEdit}
+            >
+                <Label size="small" {...TIGHT} colour={FIXED.onPanel}>
+                    Shot
+                </Label>
+                <ClockReading game={game} face={shotFace} size={32} colour={FIXED.shotLamp} testID="shot-clock" />
+            </Tap>
+            {reset(shot.seconds, false, 'shot-reset')}
+            {reset(shot.shortSeconds, true, 'shot-reset-short')}
+            <Key
+                icon={game.shotRunning ? 'front-hand' : 'play-arrow'}
+                faceSize={20}
+                caption={game.shotRunning ? 'Hold' : 'Release'}
+                colour={game.shotRunning ? undefined : FIXED.lamp}
+                label={`${game.shotRunning ? 'Hold' : 'Release'} the shot clock`}
+                testID="shot-hold"
+                onPress={() => move({ type: 'holdShot' })}
+            />
+        </View>
+    );
+}
+
+/** The game timer and the shot clock, with their buttons. */
+export function ClockKeys({ height }: { height: number }): ReactNode {
+    const game = useClocks();
+    const move = useMove();
+    const routes = useRoutes();
+    const [editing, setEditing] = useState<'timer' | 'shot' | null>(null);
+    if (!game) return null;
+    if (game.state === 'finished') {
+        return (
+            <Button
+                kind="primary"
+                icon="add"
+                label="New game"
+                testID="new-game"
+                style={{ minHeight: height }}
+                onPress={() => routes.popTo('SportPicker')}
+            />
+        );
+    }
+    return (
+        <View style={keyRows.stack}>
+            <View style={[keyRows.row, { height }]}>
+                <Tap
+                    accessibilityHint="Sets the clock"
+                    testID="clock-edit"
+                    style={styles.window}
+                    onPress={() => setEditing('timer')}
+                >
+                    <ClockReading
+                        game={game}
+                        face={timerFace}
+                        size={Math.min(height * 0.68, game.format.innings ? 32 : 60)}
+                        colour={FIXED.lamp}
+                        testID="clock"
+                    />
+                    <View style={styles.pencil}>
+                        <Icon name="edit" size={13} colour={FIXED.onPanel} />
+                    </View>
+                </Tap>
+                <StartKey game={game} />
+                <Key
+                    icon="replay"
+                    caption="Reset"
+                    label="Reset the clock"
+                    testID="clock-reset"
+                    onPress={() => move({ type: 'resetClock' })}
+                />
+                <TargetKey />
+            </View>
+            <ShotKeys game={game} onEdit={() => setEditing('shot')} />
+            {editing && <ClockDialog game={game} clock={editing} onClose={() => setEditing(null)} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    window: {
+        flex: 2.7,
+        borderRadius: RADIUS.control,
+        borderWidth: 1,
+        borderColor: FIXED.bezel,
+        backgroundColor: FIXED.panel,
+    },
+    shot: { flex: 1.8, flexDirection: 'row', gap: SPACE.sm },
+    pencil: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
+});

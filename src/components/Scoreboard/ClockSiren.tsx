@@ -1,0 +1,24 @@
+import { useCallback, useEffect } from 'react';
+
+import { sirenAt } from '../../../core/model/siren';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectIsBusy } from '../../../redux/linkSlice';
+import { selectIsGameOnBoard } from '../../../redux/selectors';
+import { useTimed } from '../../hooks/useTimed';
+
+import { wantSiren } from './sirenSources';
+import { useClocks } from './useGame';
+
+const SILENT = { sounding: false, changesAt: Infinity };
+
+/** Sounds the phone's siren at zero, on whichever screen is open, unless the game has been left to another phone. */
+export function ClockSiren(): null {
+    const game = useClocks();
+    const isOurs = useAppSelector((state) => selectIsGameOnBoard(state) && !selectIsBusy(state));
+    const { sounding } = useTimed(useCallback((now) => (game && isOurs ? sirenAt(game, now) : SILENT), [game, isOurs]));
+    useEffect(() => {
+        wantSiren('clock', sounding);
+        return () => wantSiren('clock', false);
+    }, [sounding]);
+    return null;
+}

@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+
+import { SIDES } from '../../../core/model/game';
+import { SPORTS } from '../../../core/model/sport';
+import { setSetup } from '../../../redux/gameActions';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { selectGame, sidesSwapped } from '../../../redux/playSlice';
+import { useRoutes } from '../../routes';
+import { describeFormat } from '../Games/describeGame';
+import { PeriodTable } from '../Games/PeriodTable';
+import { useDeleteGame } from '../Games/useDeleteGame';
+import { Button } from '../Kit/Button';
+import { Card } from '../Kit/Card';
+import { Choice } from '../Kit/Choice';
+import { Line } from '../Kit/Line';
+import { Sheet } from '../Kit/Sheet';
+import { ToggleRow } from '../Kit/Toggle';
+
+import { useMove } from './useGame';
+
+export interface GameSheetProps {
+    onShootout(): void;
+    onClose(): void;
+}
+
+/** The score by period, and what a game needs rarely. */
+export function GameSheet({ onShootout, onClose }: GameSheetProps): ReactNode {
+    const dispatch = useAppDispatch();
+    const routes = useRoutes();
+    const move = useMove();
+    const deleteGame = useDeleteGame();
+    const game = useAppSelector(selectGame);
+    if (!game) return null;
+    const { format, direction, sportKey } = game;
+    const closing = (act: () => void) => () => {
+        act();
+        onClose();
+    };
+    return (
+        <Sheet title={`${SPORTS[sportKey].name} · ${describeFormat(format)}`} onClose={onClose}>
+            <Card>
+                <PeriodTable game={game} />
+            </Card>
+            {format.innings && game.period === 1 && (
+                <Choice
+                    label="Batting first"
+                    options={SIDES.map((side) => ({ value: side, label: `${game[`${side}Name`]} (${side})` }))}
+                    value={game.lead ?? 'home'}
+                    testID="bat-first"
+                    onChange={(side) => move({ type: 'lead', side })}
+                />
+            )}
+            <Line>
+                <Button
+                    grow
+                    icon="tune"
+                    label="Format"
+                    testID="open-format"
+                    onPress={closing(() => routes.navigate('Format'))}
+                />
+                <Button
+                    grow
+                    icon="swap-horiz"
+                    label="Swap sides"
+                    testID="swap-sides"
+                    onPress={closing(() => dispatch(sidesSwapped()))}
+                />
+            </Line>
+            {SPORTS[sportKey].sideCount === 'shootout' && (
+                <Button
+                    icon="sports-soccer"
+                    label="Penalty shoot-out"
+                    testID="shootout"
+                    onPress={closing(onShootout)}
+                />
+            )}
+            <ToggleRow
+                label="Siren"
+                value={format.siren}
+                testID="siren-switch"
+                onChange={(siren) => dispatch(setSetup(sportKey, { format: { ...format, siren }, direction }))}
+            />
+            <Line>
+                <Button
+                    grow
+                    kind="danger"
+                    icon="delete-outline"
+                    label="Delete"
+                    testID="game-delete"
+                    onPress={() => deleteGame(game)}
+                />
+                {game.state === 'finished' ? (
+                    <Button
+                        grow
+                        kind="primary"
+                        icon="play-arrow"
+                        label="Play on"
+                        testID="game-reopen"
+                        onPress={closing(() => move({ type: 'reopen' }))}
+                    />
+                ) : (
+                    <Button
+                        grow
+                        kind="primary"
+                        icon="sports-score"
+                        label="Finish"
+                        testID="game-finish"
+                        onPress={closing(() => move({ type: 'finish' }, 3))}
+                    />
+                )}
+            </Line>
+        </Sheet>
+    );
+}

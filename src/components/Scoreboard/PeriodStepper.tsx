@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LIMITS } from '../../../core/model/limits';
+import { stageName } from '../../../core/model/periods';
+import { isInningsOver } from '../../../core/model/scoring/innings';
+import { setWinner } from '../../../core/model/scoring/sets';
+import { DIGITS } from '../../theme';
+import { IconButton } from '../Kit/IconButton';
+import { Label, TIGHT } from '../Kit/Label';
+
+import { useGame, useMove } from './useGame';
+
+/** The scoring screen's title: the period, with an arrow each way. */
+export function PeriodStepper(): ReactNode {
+    const move = useMove();
+    const stage = useGame((game) => ({
+        name: stageName(game).long,
+        period: game.period,
+        isFinished: game.state === 'finished',
+        // Nothing moves on by itself, so the arrow stands out when it is the thing to tap.
+        isDue: game.format.innings ? isInningsOver(game) : setWinner(game) !== undefined,
+    }));
+    if (!stage) return null;
+    return (
+        <View style={styles.stepper}>
+            <IconButton
+                icon="chevron-left"
+                label="Previous period"
+                testID="period-previous"
+                disabled={stage.isFinished || stage.period === 1}
+                onPress={() => move({ type: 'previousPeriod' })}
+            />
+            <Label size="heading" {...TIGHT} role="heading" testID="period" style={styles.name}>
+                {stage.name}
+            </Label>
+            <IconButton
+                icon={stage.isDue ? 'arrow-circle-right' : 'chevron-right'}
+                tone={stage.isDue ? 'go' : 'accent'}
+                label="Next period"
+                testID="period-next"
+                disabled={stage.isFinished || stage.period === LIMITS.periods}
+                onPress={() => move({ type: 'nextPeriod' }, 2)}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    stepper: { flexDirection: 'row', alignItems: 'center' },
+    name: { ...DIGITS, minWidth: 100, textAlign: 'center' },
+});

@@ -1,0 +1,50 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import { selectPendingWishes, wish } from '../../../redux/boardActions';
+import { showScores } from '../../../redux/gameActions';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { selectCanCommand, selectIsBusy } from '../../../redux/linkSlice';
+import { selectIsGameOnBoard } from '../../../redux/selectors';
+import type { RootState } from '../../../redux/state';
+import { useTimeLeft } from '../../hooks/useTimeLeft';
+import { Notice, type NoticeProps } from '../Kit/Notice';
+
+interface Scene {
+    text: string;
+    endsAt?: number;
+    isDark?: boolean;
+}
+
+/** What the board shows, when that is not this game's scores. */
+function selectOtherScene(state: RootState): Scene | null {
+    const { status } = state.link;
+    if (selectIsBusy(state)) return null;
+    if (!selectIsGameOnBoard(state)) return { text: 'This game is not on the board' };
+    if (!status || !selectCanCommand(state) || selectPendingWishes(state).some(({ type }) => type === 'showScores'))
+        return null;
+    const { top, slide, overlay, program, power } = status;
+    if (!power) return { text: 'The display is off', isDark: true };
+    if (top === 'ad' && slide.kind === 'ad' && overlay) {
+        return { text: `Ad ${overlay.step} of ${overlay.steps}: ${slide.ad.name}`, endsAt: overlay.endsAt };
+    }
+    if (top === 'message') return { text: 'The board shows a message', endsAt: overlay?.endsAt };
+    if (top === 'program') return { text: `The board runs ${program?.name}` };
+    return top === 'blank' ? { text: 'The board is blank' } : null;
+}
+
+function Counting({ endsAt, ...notice }: NoticeProps & { endsAt: number }): ReactNode {
+    return <Notice {...notice} calm text={`${notice.text} · ${useTimeLeft(endsAt)} left`} />;
+}
+
+export function SceneNotice(): ReactNode {
+    const dispatch = useAppDispatch();
+    const scene = useAppSelector(selectOtherScene, shallowEqual);
+    if (!useIsFocused() || !scene) return null;
+    const action = scene.isDark
+        ? { label: 'Turn on', testID: 'turn-on', onPress: () => dispatch(wish({ type: 'power', on: true })) }
+        : { label: 'Show scores', testID: 'show-scores', onPress: () => dispatch(showScores()) };
+    const notice = { icon: 'tv', text: scene.text, action, testID: 'scene-notice' } as const;
+    return scene.endsAt === undefined ? <Notice {...notice} /> : <Counting {...notice} endsAt={scene.endsAt} />;
+}

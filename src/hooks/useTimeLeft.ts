@@ -1,0 +1,9 @@
+import { useCallback } from 'react';
+
+import { countdown } from '../../core/model/clockFace';
+
+import { useTimed } from './useTimed';
+
+/** The time until `endsAt`, as `m:ss`, kept up to date. */
+export const useTimeLeft = (endsAt: number): string =>
+    useTimed(useCallback((now) => countdown(endsAt - now, false, true, now), [endsAt])).text;

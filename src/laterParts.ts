@@ -1,0 +1,13 @@
+/** All that loads after the first screen. It is one module, since the bundler loads up front whatever two would share. */
+export { GameSheet } from './components/Scoreboard/GameSheet';
+export { AdEditorScreen } from './screens/AdEditorScreen';
+export { AdsScreen } from './screens/AdsScreen';
+export { ControlsScreen } from './screens/ControlsScreen';
+export { FormatScreen } from './screens/FormatScreen';
+export { LayoutEditorScreen } from './screens/LayoutEditorScreen';
+export { LayoutsScreen } from './screens/LayoutsScreen';
+export { PastGamesScreen } from './screens/PastGamesScreen';
+export { ProgramEditorScreen } from './screens/ProgramEditorScreen';
+export { ProofOfPlayScreen } from './screens/ProofOfPlayScreen';
+export { SettingsScreen } from './screens/SettingsScreen';
+export { SignScreen } from './screens/SignScreen';

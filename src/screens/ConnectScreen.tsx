@@ -1,0 +1,90 @@
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { describePanel } from '../../core/model/board';
+import { addressText } from '../../link/address';
+import { type FoundBoard, scan } from '../../link/scan';
+import { openAppSettings, servingAddress } from '../../platform/network';
+import { demoSwitched, selectActiveBoardId, selectSavedBoards } from '../../redux/boardsSlice';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { AddressForm } from '../components/Connect/AddressForm';
+import { PairDialog } from '../components/Connect/PairDialog';
+import { ScanButton } from '../components/Connect/ScanButton';
+import { useConnect } from '../components/Connect/useConnect';
+import { Button } from '../components/Kit/Button';
+import { Card } from '../components/Kit/Card';
+import { Notice } from '../components/Kit/Notice';
+import { Row } from '../components/Kit/Row';
+import { Screen } from '../components/Kit/Screen';
+import { BusyNotice } from '../components/Link/BusyNotice';
+import type { ScreenProps } from '../routes';
+
+export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode {
+    const dispatch = useAppDispatch();
+    const saved = useAppSelector(selectSavedBoards);
+    const activeId = useAppSelector(selectActiveBoardId);
+    const goHome = (): void => navigation.popTo('Home');
+    const { connect, trying, problem, pairing, cancelPairing, explainNoBoard } = useConnect(goHome);
+    const [found, setFound] = useState<FoundBoard[]>([]);
+    // The board that served the page is offered with no tap.
+    useEffect(() => {
+        const serving = servingAddress();
+        if (serving) void scan([serving]).then(setFound);
+    }, []);
+
+    const boardRow = (board: FoundBoard, testID: string): ReactNode => (
+        <Row
+            key={board.id}
+            lead={board.id === activeId ? 'check-circle' : 'scoreboard'}
+            title={board.name}
+            detail={trying === addressText(board) ? 'Connecting…' : `${describePanel(board)} · ${addressText(board)}`}
+            testID={testID}
+            onPress={() => void connect(found.find(({ id }) => id === board.id) ?? board, { boardId: board.id })}
+        />
+    );
+    const unsaved = found.filter(({ id }) => !saved.some((board) => board.id === id));
+    const settings =
+        problem?.maybePermission && openAppSettings ? { label: 'Open Settings', onPress: openAppSettings } : undefined;
+    const notices = (
+        <>
+            {problem && !pairing && (
+                <Notice icon="error-outline" text={problem.text} action={settings} testID="connect-error" />
+            )}
+            <BusyNotice onNoGame={goHome} />
+        </>
+    );
+    return (
+        <Screen quiet top={notices}>
+            {saved.length > 0 && (
+                <Card rows title="Saved boards">
+                    {saved.map((board) => boardRow(board, 'connect-saved'))}
+                </Card>
+            )}
+            {unsaved.length > 0 && (
+                <Card rows title="On this network">
+                    {unsaved.map((board) => boardRow(board, 'connect-found'))}
+                </Card>
+            )}
+            <ScanButton onFound={setFound} onNothing={explainNoBoard} />
+            <Card title="No board with you?">
+                <Button
+                    icon="smart-display"
+                    label="Use demo mode"
+                    testID="connect-demo"
+                    onPress={() => {
+                        dispatch(demoSwitched(true));
+                        goHome();
+                    }}
+                />
+            </Card>
+            <AddressForm busy={trying !== null} onAdd={connect} />
+            {pairing && (
+                <PairDialog
+                    busy={trying !== null}
+                    error={problem?.text}
+                    onPair={(code) => void connect(pairing, { code })}
+                    onClose={cancelPairing}
+                />
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,129 @@
+import { type ReactNode, useLayoutEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { inkOn } from '../../core/draw/colour';
+import { describePanel } from '../../core/model/board';
+import { selectActiveBoard } from '../../redux/boardsSlice';
+import { useAppSelector } from '../../redux/hooks';
+import { Button } from '../components/Kit/Button';
+import { Icon, type IconName } from '../components/Kit/Icon';
+import { IconButton } from '../components/Kit/IconButton';
+import { Label } from '../components/Kit/Label';
+import { Line } from '../components/Kit/Line';
+import { Screen } from '../components/Kit/Screen';
+import { Tap } from '../components/Kit/Tap';
+import { ConnectionChip } from '../components/Link/ConnectionChip';
+import { BoardPreview } from '../components/Panel/BoardPreview';
+import { usePictureRoom } from '../components/Panel/SlideView';
+import type { ScreenProps } from '../routes';
+import { FIXED, RADIUS, SPACE } from '../theme';
+
+interface Mode {
+    key: keyof typeof FIXED.modes;
+    route: 'SportPicker' | 'Layouts' | 'Sign';
+    icon: IconName;
+    title: string;
+    text: string;
+}
+
+const MODES: Mode[] = [
+    {
+        key: 'simple',
+        route: 'SportPicker',
+        icon: 'scoreboard',
+        title: 'Simple scoreboard',
+        text: 'Pick a sport and keep the score',
+    },
+    {
+        key: 'advanced',
+        route: 'Layouts',
+        icon: 'dashboard-customize',
+        title: 'Advanced scoreboard',
+        text: 'Lay out a board of your own',
+    },
+    { key: 'sign', route: 'Sign', icon: 'campaign', title: 'Sign mode', text: 'Messages and welcome programs' },
+];
+
+function ModeTile({ mode, onPress }: { mode: Mode; onPress(): void }): ReactNode {
+    const backgroundColor = FIXED.modes[mode.key];
+    const ink = inkOn(backgroundColor);
+    return (
+        <Tap testID={`mode-${mode.key}`} style={[styles.tile, { backgroundColor }]} onPress={onPress}>
+            <Icon name={mode.icon} size={40} colour={ink} />
+            <View style={styles.fill}>
+                <Label size="title" colour={ink} style={styles.tileTitle}>
+                    {mode.title}
+                </Label>
+                <Label size="note" colour={ink}>
+                    {mode.text}
+                </Label>
+            </View>
+        </Tap>
+    );
+}
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
+    const board = useAppSelector(selectActiveBoard);
+    const room = usePictureRoom(useWindowDimensions().height * 0.24);
+    useLayoutEffect(() => {
+        const open = (): void => navigation.navigate('Settings');
+        navigation.setOptions({
+            headerRight: () => <IconButton icon="settings" label="Settings" testID="open-settings" onPress={open} />,
+        });
+    }, [navigation]);
+    const withBoard = (route: Mode['route'] | 'Controls') => () => navigation.navigate(board ? route : 'Connect');
+    return (
+        <Screen>
+            <BoardPreview style={room} />
+            <Line style={styles.board}>
+                <View style={styles.fill}>
+                    <Label size="strong" numberOfLines={1}>
+                        {board?.name ?? 'No board yet'}
+                    </Label>
+                    <Label size="note" tone="quiet">
+                        {board ? describePanel(board) : 'Connect one, or try the demo'}
+                    </Label>
+                </View>
+                <ConnectionChip />
+            </Line>
+            <View style={styles.modes}>
+                {MODES.map((mode) => (
+                    <ModeTile key={mode.key} mode={mode} onPress={withBoard(mode.route)} />
+                ))}
+                <Line>
+                    <Button
+                        grow
+                        icon="storefront"
+                        label="Sponsor ads"
+                        testID="open-ads"
+                        style={styles.tool}
+                        onPress={() => navigation.navigate('Ads')}
+                    />
+                    <Button
+                        grow
+                        icon="tune"
+                        label="Board Controls"
+                        testID="open-controls"
+                        style={styles.tool}
+                        onPress={withBoard('Controls')}
+                    />
+                </Line>
+            </View>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    board: { alignItems: 'center' },
+    modes: { gap: SPACE.sm },
+    tile: { flexDirection: 'row', gap: SPACE.lg, minHeight: 88, padding: SPACE.lg, borderRadius: RADIUS.tile },
+    tileTitle: { fontSize: 21 },
+    tool: {
+        flexDirection: 'column',
+        gap: SPACE.xs,
+        minHeight: 76,
+        paddingHorizontal: SPACE.xs,
+        borderRadius: RADIUS.tile,
+    },
+});

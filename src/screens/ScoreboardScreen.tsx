@@ -1,0 +1,103 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { countOf, SIDES } from '../../core/model/game';
+import { keepAwake } from '../../platform/keepAwake';
+import { useAppSelector } from '../../redux/hooks';
+import { selectSwapped } from '../../redux/playSlice';
+import { LinkNotices } from '../components/Link/LinkNotices';
+import { BoardPreview } from '../components/Panel/BoardPreview';
+import { ActionKeys } from '../components/Scoreboard/ActionKeys';
+import { BallPad } from '../components/Scoreboard/BallPad';
+import { ClockKeys } from '../components/Scoreboard/ClockKeys';
+import { GAP } from '../components/Scoreboard/Key';
+import { SceneNotice } from '../components/Scoreboard/SceneNotice';
+import { SheetPeek } from '../components/Scoreboard/SheetPeek';
+import { TeamTile } from '../components/Scoreboard/TeamTile';
+import { useGame } from '../components/Scoreboard/useGame';
+import { later } from '../later';
+import type { ScreenProps } from '../routes';
+
+const GameSheet = later((parts) => parts.GameSheet);
+
+/** The header, and the room that the fullest sport's controls need under the board's picture. */
+const CONTROLS_HEIGHT = 560;
+
+export function ScoreboardScreen({ navigation }: ScreenProps<'Scoreboard'>): ReactNode {
+    const { width, height } = useWindowDimensions();
+    const insets = useSafeAreaInsets();
+    const swapped = useAppSelector(selectSwapped);
+    const game = useGame((each) => ({
+        id: each.id,
+        hasBalls: each.format.innings !== undefined,
+        hasShootout: SIDES.some((side) => countOf(each, side, 'shootout') > 0),
+    }));
+    const [isSheetOpen, setSheetOpen] = useState(false);
+    const [shootoutIn, setShootoutIn] = useState<string>();
+    const isGone = game === null;
+    useFocusEffect(useCallback(() => (isGone ? navigation.popTo('SportPicker') : keepAwake()), [isGone, navigation]));
+    if (!game) return null;
+
+    const [left, right] = (swapped ? [...SIDES].reverse() : SIDES).map((side) => (
+        <TeamTile key={side} side={side} shootout={game.hasShootout || shootoutIn === game.id} />
+    ));
+    const isWide = width > height;
+    const spare = height - insets.top - insets.bottom - CONTROLS_HEIGHT;
+    // Banners take their room from the picture, so that no button moves under a thumb.
+    const board = (
+        <View
+            style={[
+                styles.board,
+                isWide ? styles.fill : { minHeight: Math.max(48, Math.min(spare * 0.6 + 24, width / 2)) },
+            ]}
+        >
+            <BoardPreview style={styles.fill} />
+            <LinkNotices />
+            <SceneNotice />
+        </View>
+    );
+    const clocks = <ClockKeys height={Math.min(width, height) < 600 ? (spare > 200 ? 68 : 52) : 88} />;
+    const peek = <SheetPeek inset={insets.bottom} onOpen={() => setSheetOpen(true)} />;
+    const edges = { paddingLeft: insets.left + GAP, paddingRight: insets.right + GAP };
+    const aboveHomeBar = [styles.fill, { marginBottom: insets.bottom + GAP }];
+    return (
+        <View style={styles.fill}>
+            {isWide ? (
+                <View style={[styles.tiles, edges]}>
+                    <View style={aboveHomeBar}>{left}</View>
+                    <View style={[styles.column, styles.middle]}>
+                        {board}
+                        {clocks}
+                        {game.hasBalls && <BallPad />}
+                        <ActionKeys />
+                        {peek}
+                    </View>
+                    <View style={aboveHomeBar}>{right}</View>
+                </View>
+            ) : (
+                <View style={[styles.column, edges]}>
+                    {board}
+                    {clocks}
+                    <View style={styles.tiles}>
+                        {left}
+                        {right}
+                    </View>
+                    {game.hasBalls && <BallPad />}
+                    <ActionKeys />
+                    {peek}
+                </View>
+            )}
+            {isSheetOpen && <GameSheet onShootout={() => setShootoutIn(game.id)} onClose={() => setSheetOpen(false)} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    column: { flex: 1, gap: GAP },
+    middle: { flex: 1.6 },
+    tiles: { flex: 1, flexDirection: 'row', gap: GAP },
+    board: { gap: GAP / 2 },
+});
