@@ -2,8 +2,10 @@
 import { type ChildProcess, execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
+import { get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 
 const ROOT = join(__dirname, '..');
 export const BOARD_PROGRAM = join(ROOT, 'dist', 'led-scoreboard.js');
@@ -86,9 +88,10 @@ export async function startBoard({ args = [], data, port = 0, env }: BoardOption
         pid: 0,
         output: '',
         async showing() {
-            const url = `http://127.0.0.1:${board.port}/api/showing`;
-            // A connection that was kept open would be dead after a restart.
-            return (await fetch(url, { headers: { connection: 'close' } })).json();
+            // A connection that was kept open would be dead after a restart, and jest-expo has no working `fetch`.
+            const request = get(`http://127.0.0.1:${board.port}/api/showing`, { agent: false });
+            const [response] = await once(request, 'response');
+            return JSON.parse(await text(response));
         },
         async stop() {
             await end('SIGTERM');

@@ -1,0 +1,126 @@
+/** A phone without screens: the real store and sync code on a device that a test controls. For Jest and for tsx. */
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { WebSocket as NodeSocket } from 'ws';
+
+import type { Logo } from '../core/model/logo';
+import type { Address } from '../link/address';
+import { NetworkClient } from '../link/networkClient';
+import { addBoard } from '../redux/boardActions';
+import { demoSwitched } from '../redux/boardsSlice';
+import type { Device, Dispatch, RootState } from '../redux/state';
+import type { KeyValueStore } from '../redux/storage';
+import { openStore, type OpenStore } from '../redux/store';
+import type { SliceName } from '../redux/storedSlices';
+
+import { until } from './rawPhone';
+
+/** AsyncStorage in memory. */
+export class MemoryKeyValues implements KeyValueStore {
+    failReads = false;
+    failWrites = false;
+    readDelayMs = 0;
+    writeDelayMs = 0;
+    /** Called with the entries of each write that succeeds. */
+    onWrite?: (entries: readonly (readonly [string, string])[]) => void;
+
+    constructor(public values: Record<string, string> = {}) {}
+
+    getAllKeys = async () => Object.keys(this.values);
+
+    getItem = async (key: string) => {
+        if (this.readDelayMs) await sleep(this.readDelayMs);
+        if (this.failReads) throw new Error('The read failed');
+        return this.values[key] ?? null;
+    };
+
+    multiSet = async (entries: readonly (readonly [string, string])[]) => {
+        if (this.writeDelayMs) await sleep(this.writeDelayMs);
+        if (this.failWrites) throw new Error('The disk is full');
+        Object.assign(this.values, Object.fromEntries(entries));
+        this.onWrite?.(entries);
+    };
+
+    multiRemove = async (keys: readonly string[]) => keys.forEach((key) => delete this.values[key]);
+}
+
+export const openSocket = (url: string) => new NodeSocket(url) as unknown as WebSocket;
+
+/** It outlives the app, so a test can close the app and open it again. */
+export class TestDevice implements Device {
+    keyValues = new MemoryKeyValues();
+    logos = new Map<string, Logo>();
+    /** How far the app's time line is ahead of this computer's time. */
+    aheadMs = 0;
+    /** What a scan sweeps: only ever ports that the test has opened. */
+    nearby: Address[] = [];
+    /** Called with each request that goes to a real board. */
+    onSend?: (request: Record<string, any>) => void;
+    socketsOpened = 0;
+
+    now = () => Date.now() + this.aheadMs;
+    correctTime = (byMs: number) => void (this.aheadMs += byMs);
+    loadLogo = async (id: string) => this.logos.get(id);
+    nearbyAddresses = async () => this.nearby;
+
+    createNetworkClient: Device['createNetworkClient'] = (events) =>
+        new NetworkClient(events, this.now, (url) => {
+            const socket = openSocket(url);
+            const send = socket.send.bind(socket);
+            this.socketsOpened++;
+            socket.send = (text) => {
+                send(text);
+                this.onSend?.(JSON.parse(String(text)));
+            };
+            return socket;
+        });
+}
+
+export const loopback = ({ port }: { port: number }): Address => ({ host: '127.0.0.1', port });
+
+export class Phone {
+    /** The store and its services, of the app as it was last opened. */
+    app!: OpenStore;
+
+    private constructor(readonly device: TestDevice) {}
+
+    /** Opens the app. It must be closed by the end of the test. */
+    static async open(device = new TestDevice(), fresh: SliceName[] = []): Promise<Phone> {
+        const phone = new Phone(device);
+        phone.app = await openStore(device, fresh);
+        return phone;
+    }
+
+    get state(): RootState {
+        return this.app.store.getState();
+    }
+
+    readonly dispatch = ((action: any) => this.app.store.dispatch(action)) as Dispatch;
+
+    /** Adds a board, or a relay to one, and waits until it is connected. */
+    async connect(board: { port: number; code?: string }): Promise<this> {
+        await this.dispatch(addBoard(loopback(board), { code: board.code }));
+        return this.connected();
+    }
+
+    useDemo(): Promise<this> {
+        this.dispatch(demoSwitched(true));
+        return this.connected();
+    }
+
+    async connected(): Promise<this> {
+        await until(() => this.state.link.phase === 'connected' && this.state.link.status);
+        return this;
+    }
+
+    close(): Promise<void> {
+        return this.app.close();
+    }
+
+    /** Ends the app, if it is still open, and starts it again on what it saved. */
+    async reopen(): Promise<this> {
+        await this.close();
+        this.app = await openStore(this.device);
+        return this;
+    }
+}
