@@ -1,0 +1,125 @@
+import type { ReactNode } from 'react';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+
+import { BLACK, WHITE } from '../../../core/draw/colour';
+import { type Corner, CORNERS, dragged, type Grip, isSameBox } from '../../../core/model/drag';
+import type { Element } from '../../../core/model/element';
+import type { Slide } from '../../../core/model/slide';
+import { selectPanel } from '../../../redux/boardsSlice';
+import { useAppSelector } from '../../../redux/hooks';
+import { FIXED, THEMES, TOUCH } from '../../theme';
+import { SlideView } from '../Panel/SlideView';
+
+import { describeElement } from './elementNames';
+import { useDrag } from './useDrag';
+
+interface CanvasProps {
+    /** What is drawn. Keep its identity from one render to the next. */
+    slide: Slide;
+    /** What can be moved, in the active board's pixels, as `fitElements` gives them. */
+    elements: readonly Element[];
+    selectedId: string | null;
+    /** Called as a finger goes down on an element. */
+    onSelect(id: string): void;
+    /** Called at each pixel of a drag. The box is always inside the board. */
+    onChange(element: Element): void;
+    /** As `SlideView`'s. */
+    style?: StyleProp<ViewStyle>;
+}
+
+interface PartProps extends Pick<CanvasProps, 'onSelect' | 'onChange'> {
+    element: Element;
+    scale: number;
+}
+
+function useGrip(grip: Grip, { element, scale, onSelect, onChange }: PartProps): PanGesture {
+    const panel = useAppSelector(selectPanel);
+    return useDrag(() => {
+        onSelect(element.id);
+        let last = element;
+        return (dx, dy) => {
+            const box = dragged(element, grip, dx / scale, dy / scale, panel);
+            if (!isSameBox(box, last)) onChange((last = { ...element, ...box }));
+        };
+    });
+}
+
+function Outline({ isSelected, ...part }: PartProps & { isSelected: boolean }): ReactNode {
+    const { element, scale, onSelect } = part;
+    const place = { left: element.x * scale, top: element.y * scale, width: element.w * scale };
+    return (
+        <GestureDetector gesture={useGrip('whole', part)}>
+            <Pressable
+                role="button"
+                aria-label={describeElement(element) + (isSelected ? ', selected' : '')}
+                testID={`element-${element.kind}`}
+                style={[styles.outline, isSelected && styles.selected, place, { height: element.h * scale }]}
+                onPress={() => onSelect(element.id)}
+            />
+        </GestureDetector>
+    );
+}
+
+const DOT = 16;
+
+/** A thumb's worth of room around a corner, mostly outside a small box so that the box itself can still be moved. */
+function Handle({ corner, ...part }: PartProps & { corner: Corner }): ReactNode {
+    const { element, scale } = part;
+    const along = (start: number, length: number, isStart: boolean): [at: number, dot: number] => {
+        const inward = Math.min(TOUCH / 2, (length * scale) / 4);
+        const before = isStart ? TOUCH - inward : inward;
+        return [(isStart ? start : start + length) * scale - before, before - DOT / 2];
+    };
+    const [left, dotLeft] = along(element.x, element.w, corner.endsWith('left'));
+    const [top, dotTop] = along(element.y, element.h, corner.startsWith('top'));
+    return (
+        <GestureDetector gesture={useGrip(corner, part)}>
+            <View aria-hidden collapsable={false} testID={`handle-${corner}`} style={[styles.handle, { left, top }]}>
+                <View style={[styles.dot, { left: dotLeft, top: dotTop }]} />
+            </View>
+        </GestureDetector>
+    );
+}
+
+/** The board's own picture, with elements that are dragged and resized to the pixel. */
+export function Canvas({ slide, elements, selectedId, style, ...events }: CanvasProps): ReactNode {
+    const selected = elements.find(({ id }) => id === selectedId);
+    const overlay = (scale: number): ReactNode => (
+        <>
+            {elements.map((element) => (
+                <Outline
+                    key={element.id}
+                    element={element}
+                    scale={scale}
+                    isSelected={element === selected}
+                    {...events}
+                />
+            ))}
+            {selected &&
+                CORNERS.map((corner) => (
+                    <Handle key={corner} corner={corner} element={selected} scale={scale} {...events} />
+                ))}
+        </>
+    );
+    return <SlideView slide={slide} style={style} testID="canvas" overlay={overlay} />;
+}
+
+/** The panel is dark in both themes. */
+const SELECTION = THEMES.dark.accent;
+
+const styles = StyleSheet.create({
+    outline: { position: 'absolute', borderWidth: 1, borderStyle: 'dashed', borderColor: `${FIXED.onPanel}80` },
+    selected: { borderWidth: 2, borderStyle: 'solid', borderColor: SELECTION },
+    handle: { position: 'absolute', width: TOUCH, height: TOUCH },
+    dot: {
+        position: 'absolute',
+        width: DOT,
+        height: DOT,
+        borderRadius: DOT / 2,
+        borderWidth: 3,
+        borderColor: SELECTION,
+        backgroundColor: WHITE,
+        boxShadow: `0 0 2px ${BLACK}`,
+    },
+});

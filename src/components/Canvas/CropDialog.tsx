@@ -1,0 +1,138 @@
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { backgroundOnPanel, strongestRedOn } from '../../../core/draw/colour';
+import { paint } from '../../../core/draw/paint';
+import type { Bitmap } from '../../../core/image/bitmap';
+import { clampCrop, type Crop, cropToLogo, MAX_ZOOM, WHOLE_PICTURE } from '../../../core/image/crop';
+import type { Panel } from '../../../core/model/board';
+import { clamp } from '../../../core/model/fields';
+import type { Logo } from '../../../core/model/logo';
+import { selectPanel } from '../../../redux/boardsSlice';
+import { useAppSelector } from '../../../redux/hooks';
+import { Dialog } from '../Kit/Dialog';
+import { IconButton } from '../Kit/IconButton';
+import { Label } from '../Kit/Label';
+import { Line } from '../Kit/Line';
+import { LedPanel } from '../Panel/LedPanel';
+import { usePictureRoom } from '../Panel/SlideView';
+
+import { Stepper } from './Stepper';
+import { useDrag } from './useDrag';
+
+const ZOOMS = [1, 1.25, 1.5, 1.75, 2, 2.5, 3, 4, 5, 6, MAX_ZOOM];
+const NUDGES = [
+    ['left', 'arrow-back', -1, 0],
+    ['up', 'arrow-upward', 0, -1],
+    ['down', 'arrow-downward', 0, 1],
+    ['right', 'arrow-forward', 1, 0],
+] as const;
+
+interface CropDialogProps {
+    bitmap: Bitmap;
+    /** The colour that the logo will lie on. */
+    backgroundFor(logo: Logo): string;
+    error?: string;
+    onUse(logo: Logo): void;
+    onClose(): void;
+}
+
+function paintAlone(logo: Logo, chosen: string, panel: Panel): ReturnType<typeof paint> {
+    const background = backgroundOnPanel(chosen, panel);
+    const box = { x: 0, y: 0, w: panel.widthPx, h: panel.heightPx };
+    const item = {
+        kind: 'logo' as const,
+        ...box,
+        layers: [],
+        logo: { id: '', threshold: undefined, ink: strongestRedOn(background) },
+    };
+    return paint({ background, items: [item], changesAt: Infinity }, panel, () => logo);
+}
+
+/** Places a picture under a board-shaped frame, which shows it as the board would. */
+export function CropDialog({ bitmap, backgroundFor, error, onUse, onClose }: CropDialogProps): ReactNode {
+    const panel = useAppSelector(selectPanel);
+    const room = usePictureRoom(useWindowDimensions().height / 3);
+    const [scale, setScale] = useState(0);
+    const [crop, setCrop] = useState(WHOLE_PICTURE);
+    // Cropping takes longer than a frame on a large board, so the picture skips what it can't keep up with.
+    const shown = useDeferredValue(crop);
+    const logo = useMemo(() => cropToLogo(bitmap, shown, panel), [bitmap, shown, panel]);
+    const background = backgroundFor(logo);
+    const frame = useMemo(() => paintAlone(logo, background, panel), [logo, background, panel]);
+
+    const change = (to: (from: Crop) => Crop): void => setCrop((from) => clampCrop(to(from), bitmap, panel));
+    const zoomBy = (factor: number): void =>
+        change(({ zoom, x, y }) => {
+            const by = clamp(zoom * factor, WHOLE_PICTURE.zoom, MAX_ZOOM) / zoom;
+            return { zoom: zoom * by, x: x * by, y: y * by };
+        });
+    const drag = useDrag(
+        () => (dx, dy) => change(({ zoom }) => ({ zoom, x: crop.x + dx / scale, y: crop.y + dy / scale })),
+    );
+    const pinch = Gesture.Pinch()
+        .runOnJS(true)
+        .onChange(({ scaleChange }) => zoomBy(scaleChange));
+    const step = panel.heightPx / 8;
+    return (
+        <Dialog
+            title="Crop the logo"
+            action={{ label: 'OK', testID: 'confirm', onPress: () => onUse(cropToLogo(bitmap, crop, panel)) }}
+            onClose={onClose}
+        >
+            {/* On Android a dialog is a window of its own, outside the app's gesture root. */}
+            <GestureHandlerRootView style={room}>
+                <GestureDetector gesture={Gesture.Simultaneous(drag, pinch)}>
+                    <View
+                        accessible
+                        role="img"
+                        aria-label="The logo on the board"
+                        testID="crop-frame"
+                        style={StyleSheet.absoluteFill}
+                        onLayout={({ nativeEvent }) => setScale(nativeEvent.layout.width / panel.widthPx)}
+                    >
+                        <LedPanel frame={frame} scale={scale} />
+                    </View>
+                </GestureDetector>
+            </GestureHandlerRootView>
+            {error !== undefined && (
+                <Label size="note" tone="danger" role="alert">
+                    {error}
+                </Label>
+            )}
+            <Stepper
+                label="Zoom"
+                testID="crop-zoom"
+                value={Number(crop.zoom.toFixed(2))}
+                steps={ZOOMS}
+                reading={`${Math.round(crop.zoom * 100)}%`}
+                onChange={(zoom) => zoomBy(zoom / crop.zoom)}
+            />
+            <Line style={styles.nudges}>
+                {NUDGES.map(([way, icon, across, down]) => {
+                    const to = clampCrop(
+                        { ...crop, x: crop.x + across * step, y: crop.y + down * step },
+                        bitmap,
+                        panel,
+                    );
+                    return (
+                        <IconButton
+                            key={way}
+                            icon={icon}
+                            label={`Move the picture ${way}`}
+                            testID={`crop-${way}`}
+                            disabled={to.x === crop.x && to.y === crop.y}
+                            onPress={() => setCrop(to)}
+                        />
+                    );
+                })}
+            </Line>
+            <Label size="note" tone="quiet">
+                To cut the edges off, zoom in and drag the picture.
+            </Label>
+        </Dialog>
+    );
+}
+
+const styles = StyleSheet.create({ nudges: { justifyContent: 'space-evenly' } });

@@ -1,0 +1,18 @@
+import type { Element, ElementKind } from '../../../core/model/element';
+
+export const KIND_NAMES: Record<ElementKind, string> = {
+    homeName: 'Home name',
+    awayName: 'Away name',
+    homeScore: 'Home score',
+    awayScore: 'Away score',
+    homeDetail: 'Home detail',
+    awayDetail: 'Away detail',
+    timer: 'Timer',
+    shotClock: 'Shot clock',
+    period: 'Period',
+    text: 'Text',
+    logo: 'Logo',
+};
+
+export const describeElement = ({ kind, text, x, y, w, h }: Element): string =>
+    `${KIND_NAMES[kind]}${text ? ` ${text}` : ''}, ${w} by ${h} at ${x}, ${y}`;

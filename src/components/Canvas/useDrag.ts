@@ -1,0 +1,28 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+
+/** Is told how far the finger has come from where it went down, in points. */
+type Follow = (dx: number, dy: number) => void;
+
+/** A one-finger drag. `begin` is called as the finger goes down, and gives the function that follows it. */
+export function useDrag(begin: () => Follow): PanGesture {
+    const latest = useRef(begin);
+    useLayoutEffect(() => {
+        latest.current = begin;
+    });
+    // eslint-disable-next-line react-hooks/refs -- only the gesture's handlers read it
+    const [gesture] = useState(() => {
+        // The view moves under the finger, so distances are taken on the screen.
+        let from: { x: number; y: number; follow: Follow } | undefined;
+        const follow = ({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): void =>
+            from?.follow(absoluteX - from.x, absoluteY - from.y);
+        return Gesture.Pan()
+            .runOnJS(true)
+            .minDistance(4)
+            .maxPointers(1)
+            .onBegin(({ absoluteX, absoluteY }) => (from = { x: absoluteX, y: absoluteY, follow: latest.current() }))
+            .onStart(follow)
+            .onUpdate(follow);
+    });
+    return gesture;
+}
