@@ -35,6 +35,12 @@ export function contrastRatio(a: string, b: string): number {
 export const inkOn = (background: string): string =>
     contrastRatio(BLACK, background) >= contrastRatio(WHITE, background) ? BLACK : WHITE;
 
+/** `colour`, moved `share` of the way to `other`. */
+export function mixed(colour: string, other: string, share: number): string {
+    const towards = rgbOf(other);
+    return hexOf(rgbOf(colour).map((level, at) => level + ((towards[at] ?? 0) - level) * share));
+}
+
 const TEAM_CONTRAST = 5;
 
 /** A team's colour with its hue at full strength, and paled only as far as it takes to read on an unlit panel. */
@@ -42,9 +48,9 @@ export function lifted(colour: string): string {
     const rgb = rgbOf(colour);
     const peak = Math.max(...rgb);
     if (peak - Math.min(...rgb) < 16) return WHITE;
-    const full = rgb.map((level) => (level * 255) / peak);
+    const full = hexOf(rgb.map((level) => (level * 255) / peak));
     for (let white = 0; ; white += 0.05) {
-        const paled = hexOf(full.map((level) => level + (255 - level) * white));
+        const paled = mixed(full, WHITE, white);
         if (contrastRatio(paled, BLACK) >= TEAM_CONTRAST) return paled;
     }
 }

@@ -52,13 +52,15 @@ export function shotFace(game: ShownGame, now: number): ClockFace {
     const { shot } = game.format;
     if (left === null || !shot || game.breakMs !== null || game.state === 'finished') return still('');
     if (game.clockLost) return still('--');
-    if (game.direction === 'down' && left > timerAt(game, now)) return still('');
+    const spareMs = game.direction === 'down' ? timerAt(game, now) - left : Infinity;
+    if (spareMs < 0) return still('');
     const seconds = Math.ceil(left / 1000);
-    const ticking = left > 0 && game.shotRunning && isRunning(game, now);
+    // A held shot clock goes blank when the game clock passes it.
+    const untilChange = game.shotRunning ? untilLower(left, 1000) : spareMs + 1;
     return {
         text: String(shot.direction === 'down' ? seconds : Math.max(0, shot.seconds - seconds)),
         expired: left === 0,
-        changesAt: ticking ? now + untilLower(left, 1000) : Infinity,
+        changesAt: left > 0 && isRunning(game, now) ? now + untilChange : Infinity,
     };
 }
 

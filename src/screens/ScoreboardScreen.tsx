@@ -58,7 +58,9 @@ export function ScoreboardScreen({ navigation }: ScreenProps<'Scoreboard'>): Rea
             <SceneNotice />
         </View>
     );
-    const clocks = <ClockKeys height={Math.min(width, height) < 600 ? (spare > 200 ? 68 : 52) : 88} />;
+    const keyHeight = Math.min(width, height) >= 600 ? 88 : spare > 150 ? 68 : 50;
+    const clocks = <ClockKeys height={keyHeight} />;
+    const balls = game.hasBalls && <BallPad keyHeight={keyHeight} />;
     const peek = <SheetPeek inset={insets.bottom} onOpen={() => setSheetOpen(true)} />;
     const edges = { paddingLeft: insets.left + GAP, paddingRight: insets.right + GAP };
     const aboveHomeBar = [styles.fill, { marginBottom: insets.bottom + GAP }];
@@ -70,7 +72,7 @@ export function ScoreboardScreen({ navigation }: ScreenProps<'Scoreboard'>): Rea
                     <View style={[styles.column, styles.middle]}>
                         {board}
                         {clocks}
-                        {game.hasBalls && <BallPad />}
+                        {balls}
                         <ActionKeys />
                         {peek}
                     </View>
@@ -84,7 +86,7 @@ export function ScoreboardScreen({ navigation }: ScreenProps<'Scoreboard'>): Rea
                         {left}
                         {right}
                     </View>
-                    {game.hasBalls && <BallPad />}
+                    {balls}
                     <ActionKeys />
                     {peek}
                 </View>

@@ -20,14 +20,14 @@ const BALLS: { ball: Ball; face: string; caption?: string }[][] = [
 ];
 
 /** Cricket: one tap for each delivery, in the colour of the side that bats. */
-export function BallPad(): ReactNode {
+export function BallPad({ keyHeight }: { keyHeight: number }): ReactNode {
     const theme = useTheme();
     const move = useMove();
     const colour = useGame((game) => game[`${battingSide(game)}Colour`]) ?? undefined;
     return (
         <View style={keyRows.stack}>
             {BALLS.map((row, index) => (
-                <View key={index} style={keyRows.row}>
+                <View key={index} style={[keyRows.row, { height: keyHeight }]}>
                     {row.map(({ ball, face, caption }) => (
                         <Key
                             key={ball}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { inkOn } from '../../../core/draw/colour';
-import { DIGITS, RADIUS, useTheme } from '../../theme';
+import { DIGITS, RADIUS, TOUCH, useTheme } from '../../theme';
 import { Icon, type IconName } from '../Kit/Icon';
 import { Label, TIGHT } from '../Kit/Label';
 import { Tap, type TapProps } from '../Kit/Tap';
@@ -46,7 +46,7 @@ export function Key({
                     {...TIGHT}
                     colour={ink}
                     testID={faceID}
-                    style={[styles.face, { fontSize: faceSize, lineHeight: faceSize * 1.15 }]}
+                    style={[styles.face, { fontSize: faceSize, lineHeight: Math.min(faceSize * 1.15, TOUCH) }]}
                 >
                     {face}
                 </Label>

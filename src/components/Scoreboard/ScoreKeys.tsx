@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { inkOn, rgbOf } from '../../../core/draw/colour';
+import { contrastRatio, inkOn, mixed } from '../../../core/draw/colour';
 import { countOf, type Side } from '../../../core/model/game';
 import { scoringOf } from '../../../core/model/scoring';
 import { GOAL_POINTS } from '../../../core/model/scoring/goalsAndBehinds';
@@ -18,13 +18,12 @@ interface KeysProps {
     team: Team;
 }
 
-/** Keys that add are in the tile's ink, and the others are a shade of the tile. */
-const keyColours = ({ colour }: Team): { add: string; other: string } => {
+/** Keys that add are in the tile's ink. The others are a shade of the tile: away from the ink, where there is room. */
+function keyColours({ colour }: Team): { add: string; other: string } {
     const add = inkOn(colour);
-    const [levels, towards] = [rgbOf(colour), rgbOf(add)];
-    const shade = levels.map((level, index) => Math.round(level + ((towards[index] ?? 0) - level) * 0.16));
-    return { add, other: `#${shade.map((level) => level.toString(16).padStart(2, '0')).join('')}` };
-};
+    const hasRoom = contrastRatio(colour, inkOn(add)) > 2;
+    return { add, other: hasRoom ? mixed(colour, inkOn(add), 0.38) : mixed(colour, add, 0.18) };
+}
 
 function SideCount({ side, team, count }: KeysProps & { count: 'fouls' | 'shootout' }): ReactNode {
     const move = useMove();
@@ -90,6 +89,9 @@ export const ScoreKeys = memo(function ScoreKeys({
     const quick = quickScores(rules.sportKey, rules.format);
     const { add, other } = keyColours(team);
     const hasGoals = scoring === 'goalsAndBehinds';
+    // Where a sport has other ways to score, plus and minus are for corrections, and take less room.
+    const isMain = quick.length === 0 && scoring !== 'innings';
+    const signSize = hasGoals ? 26 : isMain ? 56 : 36;
     const goal = (by: number) => () => move({ type: 'goals', side, by }, GOAL_POINTS);
     const points = (by: number) => () => move({ type: 'points', side, points: by }, by);
     return (
@@ -97,7 +99,7 @@ export const ScoreKeys = memo(function ScoreKeys({
             {hasGoals && (
                 <View style={styles.main}>
                     <Key
-                        icon="remove"
+                        face="−"
                         faceSize={26}
                         caption="Goal"
                         colour={other}
@@ -106,7 +108,7 @@ export const ScoreKeys = memo(function ScoreKeys({
                         onPress={goal(-1)}
                     />
                     <Key
-                        grow={2}
+                        grow={1.6}
                         face={`+${GOAL_POINTS}`}
                         faceSize={26}
                         caption="Goal"
@@ -132,10 +134,10 @@ export const ScoreKeys = memo(function ScoreKeys({
                     ))}
                 </View>
             ))}
-            <View style={[quick.length > 0 ? styles.quick : styles.main, styles.last]}>
+            <View style={[isMain ? styles.main : styles.quick, styles.last]}>
                 <Key
-                    icon="remove"
-                    faceSize={26}
+                    face="−"
+                    faceSize={signSize}
                     caption={hasGoals ? 'Behind' : undefined}
                     colour={other}
                     label={`${team.name}: take off a ${rules.unit}`}
@@ -143,9 +145,9 @@ export const ScoreKeys = memo(function ScoreKeys({
                     onPress={points(-1)}
                 />
                 <Key
-                    grow={2}
+                    grow={1.6}
                     face={hasGoals ? '+1' : '+'}
-                    faceSize={hasGoals ? 26 : 40}
+                    faceSize={signSize}
                     caption={hasGoals ? 'Behind' : undefined}
                     colour={add}
                     label={`${team.name}: add a ${rules.unit}`}
