@@ -89,8 +89,8 @@ export function Navigation(): ReactNode {
             theme={{ ...base, colors }}
             linking={linking}
             initialState={{ routes: [{ name: 'Home' }, ...(first && !isWeb ? [{ name: first }] : [])] }}
-            // A browser needs an entry in its history to go back to.
-            onReady={() => first && isWeb && navigation.navigate(first)}
+            // A browser needs an entry in its history to go back to, and Home gets one just after `onReady`.
+            onReady={() => first && isWeb && queueMicrotask(() => navigation.navigate(first))}
         >
             <Stack.Navigator
                 screenOptions={({ navigation: { goBack } }) => ({
