@@ -10,6 +10,7 @@ interface ToggleProps {
     label: string;
     value: boolean;
     onChange(value: boolean): void;
+    disabled?: boolean;
     testID?: string;
 }
 
@@ -18,6 +19,7 @@ export function Toggle({
     label,
     value,
     onChange,
+    disabled,
     testID,
     children,
 }: ToggleProps & { children?: ReactNode }): ReactNode {
@@ -27,6 +29,7 @@ export function Toggle({
             role="switch"
             aria-checked={value}
             label={label}
+            disabled={disabled}
             testID={testID}
             style={styles.toggle}
             onPress={() => onChange(!value)}
