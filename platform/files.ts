@@ -6,13 +6,19 @@ import { withCachedFile } from './cachedFile';
 
 export type PickedText = { text: string } | { tooLarge: true };
 
+const outbox = (): Directory => new Directory(Paths.cache, 'outbox');
+
+/** Removes the app's own copy of the file that was shared last. */
+export async function clearSharedFiles(): Promise<void> {
+    if (outbox().exists) outbox().delete();
+}
+
 /** Offers the text as a UTF-8 file in the share sheet. Closing the sheet is no failure. */
 export async function shareTextFile(name: string, text: string, mimeType: string): Promise<void> {
     // On Android the other app reads the file after the sheet has closed, so it stays until the next share.
-    const outbox = new Directory(Paths.cache, 'outbox');
-    if (outbox.exists) outbox.delete();
-    outbox.create();
-    const file = new File(outbox, name.replace(/[\\/:*?"<>|%#]/g, '-'));
+    await clearSharedFiles();
+    outbox().create();
+    const file = new File(outbox(), name.replace(/[\\/:*?"<>|%#]/g, '-'));
     file.create();
     file.write(text);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });

@@ -18,6 +18,8 @@ export function keepLogo(id: string, logo: Logo): void {
     if (kept.size > KEPT_LOGOS && oldest) kept.delete(oldest);
 }
 
+export const forgetLogos = (): void => kept.clear();
+
 const keptLogo: LogoLookup = (id) => kept.get(id);
 
 /** Finds these logos on the device or, for another phone's ad, on the board. The lookup is new once they have loaded. */
