@@ -18,9 +18,13 @@ export const teamsSlice = createSlice({
         teamUsed(state, { payload }: PayloadAction<Team>) {
             state.teams = [payload, ...without(state.teams, payload)];
         },
+        /** Each takes the place of the team of its name, or goes last. */
+        teamsImported(state, { payload }: PayloadAction<Team[]>) {
+            state.teams = [...new Map([...state.teams, ...payload].map((team) => [nameKey(team.name), team])).values()];
+        },
     },
     selectors: { selectTeams: (state) => state.teams },
 });
 
-export const { teamUsed } = teamsSlice.actions;
+export const { teamUsed, teamsImported } = teamsSlice.actions;
 export const { selectTeams } = teamsSlice.selectors;

@@ -1,7 +1,56 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
+import { wish } from '../../redux/boardActions';
+import { selectBrightness, selectPower } from '../../redux/controls';
+import { useAppSelector, useAppStore } from '../../redux/hooks';
+import { selectIsBusy } from '../../redux/linkSlice';
+import { LevelSlider } from '../components/Controls/LevelSlider';
+import { Receipt } from '../components/Controls/Receipt';
+import { ScheduleCard } from '../components/Controls/ScheduleCard';
+import { Button } from '../components/Kit/Button';
+import { Card } from '../components/Kit/Card';
 import { Screen } from '../components/Kit/Screen';
+import { ToggleRow } from '../components/Kit/Toggle';
+import { BoardPreview } from '../components/Panel/BoardPreview';
+import { usePictureRoom } from '../components/Panel/SlideView';
 
 export function ControlsScreen(): ReactNode {
-    return <Screen>{null}</Screen>;
+    const { dispatch, getState } = useAppStore();
+    const isBusy = useAppSelector(selectIsBusy);
+    const isOn = useAppSelector(selectPower) ?? true;
+    const room = usePictureRoom(useWindowDimensions().height * 0.2);
+    return (
+        <Screen top={<BoardPreview style={room} />}>
+            <Card title="Brightness">
+                <LevelSlider
+                    level={useAppSelector(selectBrightness)}
+                    disabled={isBusy}
+                    testID="brightness"
+                    onChange={(next) =>
+                        dispatch(wish({ type: 'brightness', level: next(selectBrightness(getState())) }))
+                    }
+                />
+                <Receipt of="brightness" />
+            </Card>
+            <Card note="Clean screen blanks the board until you show something else. It deletes nothing.">
+                <ToggleRow
+                    label="Display power"
+                    detail={isOn ? 'On' : 'Off. Clocks and programs keep running.'}
+                    value={isOn}
+                    disabled={isBusy}
+                    testID="power-toggle"
+                    onChange={(on) => dispatch(wish({ type: 'power', on }))}
+                />
+                <Button
+                    icon="cleaning-services"
+                    label="Clean screen"
+                    disabled={isBusy}
+                    testID="clean-screen"
+                    onPress={() => dispatch(wish({ type: 'clean' }))}
+                />
+            </Card>
+            <ScheduleCard />
+        </Screen>
+    );
 }

@@ -1,7 +1,45 @@
 import type { ReactNode } from 'react';
 
+import { demoSwitched, selectIsDemo } from '../../redux/boardsSlice';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { type Appearance, appearanceChosen, selectAppearance } from '../../redux/settingsSlice';
+import { Card } from '../components/Kit/Card';
+import { Choice } from '../components/Kit/Choice';
 import { Screen } from '../components/Kit/Screen';
+import { ToggleRow } from '../components/Kit/Toggle';
+import { BackupCard } from '../components/Settings/BackupCard';
+import { EraseCard } from '../components/Settings/EraseCard';
+import { SavedBoards } from '../components/Settings/SavedBoards';
+
+const APPEARANCES: { value: Appearance; label: string }[] = [
+    { value: 'system', label: 'System' },
+    { value: 'light', label: 'Light' },
+    { value: 'dark', label: 'Dark' },
+];
 
 export function SettingsScreen(): ReactNode {
-    return <Screen>{null}</Screen>;
+    const dispatch = useAppDispatch();
+    return (
+        <Screen>
+            <SavedBoards />
+            <Card>
+                <ToggleRow
+                    label="Demo mode"
+                    detail="Use a board on this screen. Nothing is sent."
+                    value={useAppSelector(selectIsDemo)}
+                    testID="demo-toggle"
+                    onChange={(on) => dispatch(demoSwitched(on))}
+                />
+                <Choice
+                    label="Appearance"
+                    options={APPEARANCES}
+                    value={useAppSelector(selectAppearance)}
+                    testID="appearance"
+                    onChange={(appearance) => dispatch(appearanceChosen(appearance))}
+                />
+            </Card>
+            <BackupCard />
+            <EraseCard />
+        </Screen>
+    );
 }

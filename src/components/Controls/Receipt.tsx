@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Wish } from '../../../core/protocol/commands';
+import { selectPendingWishes } from '../../../redux/boardActions';
+import { useAppSelector } from '../../../redux/hooks';
+import type { RootState } from '../../../redux/state';
+import type { Tone } from '../../theme';
+import { Icon, type IconName } from '../Kit/Icon';
+import { Label } from '../Kit/Label';
+import { Line } from '../Kit/Line';
+
+const LOOKS = {
+    confirmed: ['Confirmed by the board', 'check-circle', 'go'],
+    sending: ['Sending…', 'sync', 'quiet'],
+    waiting: ['Will send on reconnect', 'schedule-send', 'caution'],
+    unheard: ['Waiting to hear from the board', 'wifi-off', 'quiet'],
+} satisfies Record<string, [string, IconName, Tone]>;
+
+function selectReceipt(state: RootState, type: Wish['type']): keyof typeof LOOKS {
+    const isPending = selectPendingWishes(state).some((wish) => wish.type === type);
+    if (state.link.phase === 'connected') return isPending ? 'sending' : 'confirmed';
+    return isPending ? 'waiting' : 'unheard';
+}
+
+/** Whether the board has acknowledged what a control shows. */
+export function Receipt({ of }: { of: Wish['type'] }): ReactNode {
+    const [text, icon, tone] = LOOKS[useAppSelector((state) => selectReceipt(state, of))];
+    return (
+        <Line style={styles.receipt}>
+            <Icon name={icon} size={18} tone={tone} />
+            <Label size="note" tone={tone} testID={`${of}-receipt`} style={styles.text}>
+                {text}
+            </Label>
+        </Line>
+    );
+}
+
+const styles = StyleSheet.create({
+    receipt: { alignItems: 'center', justifyContent: 'center' },
+    text: { flexShrink: 1 },
+});

@@ -1,0 +1,121 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schedule } from '../../../core/model/board';
+import { LIMITS } from '../../../core/model/limits';
+import { wish } from '../../../redux/boardActions';
+import { selectSchedule } from '../../../redux/controls';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { selectIsBusy } from '../../../redux/linkSlice';
+import { SPACE } from '../../theme';
+import { Card } from '../Kit/Card';
+import { confirm } from '../Kit/confirm';
+import { IconButton } from '../Kit/IconButton';
+import { Label } from '../Kit/Label';
+import { hasRoom } from '../Kit/RecordActions';
+import { Row } from '../Kit/Row';
+import { ToggleRow } from '../Kit/Toggle';
+
+import { type Entry, EntryDialog } from './EntryDialog';
+import { Receipt } from './Receipt';
+import { describeTime } from './timeOfDay';
+
+const TITLE = 'Brightness schedule';
+
+const SUGGESTIONS: Entry[] = [
+    { time: '07:00', level: 100 },
+    { time: '18:00', level: 40 },
+];
+const NOON: Entry = { time: '12:00', level: 100 };
+
+function Editor({ schedule }: { schedule: Schedule }): ReactNode {
+    const dispatch = useAppDispatch();
+    const isBusy = useAppSelector(selectIsBusy);
+    const [editing, setEditing] = useState<{ entry: Entry; isNew: boolean }>();
+    const { entries, enabled } = schedule;
+    const send = (next: Schedule): void => dispatch(wish({ type: 'schedule', schedule: next }));
+    const without = (time?: string): Entry[] => entries.filter((entry) => entry.time !== time);
+
+    const add = (): void => {
+        if (!hasRoom(entries.length, LIMITS.scheduleEntries, 'times')) return;
+        const free = SUGGESTIONS.find(({ time }) => entries.every((entry) => entry.time !== time));
+        setEditing({ entry: free ?? NOON, isNew: true });
+    };
+    const remove = async ({ time, level }: Entry): Promise<void> => {
+        const text = `The board will no longer change to ${level} at that time.`;
+        if (await confirm({ title: `Delete ${describeTime(time)}?`, text, yes: 'Delete', danger: true }))
+            send({ enabled, entries: without(time) });
+    };
+    // The first time that is added switches the schedule on.
+    const scheduleWith = (entry: Entry): Schedule => ({
+        enabled: enabled || entries.length === 0,
+        entries: [...without(editing?.isNew ? undefined : editing?.entry.time), entry].sort((a, b) =>
+            a.time.localeCompare(b.time),
+        ),
+    });
+    return (
+        <>
+            <Card
+                rows
+                title={TITLE}
+                note="The board follows the schedule by itself. A level that you set by hand holds until the next time."
+            >
+                <View style={styles.padded}>
+                    <ToggleRow
+                        label="Follow the schedule"
+                        value={enabled}
+                        disabled={isBusy}
+                        testID="schedule-toggle"
+                        onChange={(on) => send({ entries, enabled: on })}
+                    />
+                </View>
+                {entries.map((entry) => (
+                    <Row
+                        key={entry.time}
+                        lead="schedule"
+                        title={describeTime(entry.time)}
+                        detail={`Brightness ${entry.level}`}
+                        testID="schedule-row"
+                        onPress={isBusy ? undefined : () => setEditing({ entry, isNew: false })}
+                    >
+                        <IconButton
+                            icon="delete-outline"
+                            tone="danger"
+                            label={`Delete ${describeTime(entry.time)}`}
+                            disabled={isBusy}
+                            testID="schedule-delete"
+                            onPress={() => remove(entry)}
+                        />
+                    </Row>
+                ))}
+                {!isBusy && <Row lead="add" tone="accent" title="Add a time" testID="schedule-add" onPress={add} />}
+                <View style={styles.padded}>
+                    <Receipt of="schedule" />
+                </View>
+            </Card>
+            {editing && (
+                <EntryDialog
+                    title={editing.isNew ? 'Add a time' : 'Change this time'}
+                    entry={editing.entry}
+                    scheduleWith={scheduleWith}
+                    onSave={send}
+                    onClose={() => setEditing(undefined)}
+                />
+            )}
+        </>
+    );
+}
+
+/** Each change goes to the board as it is made. A schedule that has never been seen is not offered for overwriting. */
+export function ScheduleCard(): ReactNode {
+    const schedule = useAppSelector(selectSchedule);
+    return schedule ? (
+        <Editor schedule={schedule} />
+    ) : (
+        <Card title={TITLE}>
+            <Label tone="quiet">The schedule is kept on the board. It shows here once the board is connected.</Label>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({ padded: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm } });

@@ -1,0 +1,94 @@
+import { type ReactNode, useState } from 'react';
+
+import { BACKUP_BYTES, BackupError, TOO_LARGE } from '../../../core/model/backup';
+import type { Merge } from '../../../core/model/backupMerge';
+import { pickTextFile, shareTextFile } from '../../../platform/files';
+import { exportBackup, importBackup } from '../../../redux/backup';
+import { useAppDispatch } from '../../../redux/hooks';
+import { Button } from '../Kit/Button';
+import { Card } from '../Kit/Card';
+import { confirm } from '../Kit/confirm';
+import { Notice } from '../Kit/Notice';
+
+import { describeMerge, describeReplaced } from './describeMerge';
+
+function fileName(today: Date): string {
+    const parts = [today.getFullYear(), today.getMonth() + 1, today.getDate()];
+    return `scoreboard-backup-${parts.map((part) => String(part).padStart(2, '0')).join('-')}.json`;
+}
+
+const mayReplace = (merge: Merge): Promise<boolean> =>
+    confirm({
+        title: 'Replace with the backup’s versions?',
+        text: `These differ from the backup: ${describeReplaced(merge)}. The versions on this device will be lost.`,
+        yes: 'Replace',
+        danger: true,
+    });
+
+interface Outcome {
+    text: string;
+    isWell: boolean;
+}
+
+export function BackupCard(): ReactNode {
+    const dispatch = useAppDispatch();
+    const [working, setWorking] = useState<'export' | 'import'>();
+    // Not a dialog: iOS would not present one while its file picker or share sheet is still closing.
+    const [outcome, setOutcome] = useState<Outcome | null>(null);
+
+    const attempt = async (work: () => Promise<Outcome | null>, failure: string, cause: string): Promise<void> => {
+        setOutcome(null);
+        try {
+            setOutcome(await work());
+        } catch (error) {
+            setOutcome({ text: `${failure} ${error instanceof BackupError ? error.message : cause}`, isWell: false });
+        }
+        setWorking(undefined);
+    };
+    const send = async (): Promise<Outcome | null> => {
+        setWorking('export');
+        const { text, lostLogos } = await dispatch(exportBackup());
+        await shareTextFile(fileName(new Date()), text, 'application/json');
+        if (lostLogos === 0) return null;
+        return { text: `Logos that could not be read are left out of the backup: ${lostLogos}.`, isWell: false };
+    };
+    const receive = async (): Promise<Outcome | null> => {
+        const file = await pickTextFile(BACKUP_BYTES);
+        if (!file) return null;
+        if ('tooLarge' in file) throw new BackupError(TOO_LARGE);
+        setWorking('import');
+        const merge = await dispatch(importBackup(file.text, mayReplace));
+        return { text: merge ? describeMerge(merge) : 'Nothing was imported.', isWell: true };
+    };
+    return (
+        <Card
+            title="Backup"
+            note="One file holds your layouts, ads, logos, programs and teams. Send it to another phone, and import it there."
+        >
+            {outcome && (
+                <Notice
+                    icon={outcome.isWell ? 'info-outline' : 'error-outline'}
+                    calm={outcome.isWell}
+                    text={outcome.text}
+                    testID="backup-outcome"
+                />
+            )}
+            <Button
+                icon="ios-share"
+                label="Export backup"
+                busy={working === 'export'}
+                disabled={working !== undefined}
+                testID="backup-export"
+                onPress={() => attempt(send, 'No backup was made.', 'The file could not be saved or shared.')}
+            />
+            <Button
+                icon="file-open"
+                label="Import backup"
+                busy={working === 'import'}
+                disabled={working !== undefined}
+                testID="backup-import"
+                onPress={() => attempt(receive, 'Nothing was imported.', 'The file could not be read.')}
+            />
+        </Card>
+    );
+}

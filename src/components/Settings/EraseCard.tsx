@@ -1,0 +1,44 @@
+import { type ReactNode, useState } from 'react';
+
+import { selectSavedBoards } from '../../../redux/boardsSlice';
+import { eraseAll } from '../../../redux/erase';
+import { useAppStore } from '../../../redux/hooks';
+import { forgetLogos } from '../../hooks/useLogos';
+import { useRoutes } from '../../routes';
+import { Button } from '../Kit/Button';
+import { Card } from '../Kit/Card';
+import { confirm } from '../Kit/confirm';
+import { Notice } from '../Kit/Notice';
+
+const WHAT_GOES =
+    'Every game, team, layout, ad, logo, program and saved board is deleted from this device. This can’t be undone.';
+
+export function EraseCard(): ReactNode {
+    const store = useAppStore();
+    const routes = useRoutes();
+    const [phase, setPhase] = useState<'erasing' | 'failed'>();
+    const erase = async (): Promise<void> => {
+        const codes = selectSavedBoards(store.getState()).map(({ name, code }) => `${name}: ${code}`);
+        const advice = `\n\nTo add a board again you need its pairing code, so write it down:\n${codes.join('\n')}`;
+        const text = WHAT_GOES + (codes.length > 0 ? advice : '');
+        if (!(await confirm({ title: 'Delete all data?', text, yes: 'Delete all', danger: true }))) return;
+        setPhase('erasing');
+        const isGone = await store.dispatch(eraseAll());
+        forgetLogos();
+        if (isGone) routes.replace('Connect');
+        else setPhase('failed');
+    };
+    return (
+        <Card title="Your data" note="The app collects nothing. Your data stays on this device and on your boards.">
+            {phase === 'failed' && <Notice icon="error-outline" text="Some data could not be deleted. Try again." />}
+            <Button
+                kind="danger"
+                icon="delete-forever"
+                label="Delete all data"
+                busy={phase === 'erasing'}
+                testID="delete-all"
+                onPress={erase}
+            />
+        </Card>
+    );
+}

@@ -1,0 +1,104 @@
+import { type ReactNode, useState } from 'react';
+
+import { describePanel } from '../../../core/model/board';
+import { recordNameSchema } from '../../../core/model/fields';
+import { addressText } from '../../../link/address';
+import {
+    boardChosen,
+    boardEdited,
+    boardForgotten,
+    type SavedBoard,
+    selectActiveBoardId,
+    selectSavedBoards,
+} from '../../../redux/boardsSlice';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useRoutes } from '../../routes';
+import { Card } from '../Kit/Card';
+import { confirm } from '../Kit/confirm';
+import { Dialog } from '../Kit/Dialog';
+import { IconButton } from '../Kit/IconButton';
+import { Row } from '../Kit/Row';
+import { TextField } from '../Kit/TextField';
+
+function RenameDialog({ board, onClose }: { board: SavedBoard; onClose(): void }): ReactNode {
+    const dispatch = useAppDispatch();
+    const [typed, setTyped] = useState(board.name);
+    const [error, setError] = useState<string>();
+    useLeaveGuard(typed !== board.name);
+    const save = (): void => {
+        const name = recordNameSchema.safeParse(typed);
+        if (!name.success) return setError(name.error.issues[0]?.message);
+        dispatch(boardEdited({ id: board.id, name: name.data }));
+        onClose();
+    };
+    return (
+        <Dialog title="Rename board" action={{ label: 'Save', testID: 'board-save', onPress: save }} onClose={onClose}>
+            <TextField
+                label="Name on this device"
+                value={typed}
+                error={error}
+                autoFocus
+                selectTextOnFocus
+                testID="board-name"
+                onChangeText={setTyped}
+                onSubmitEditing={save}
+            />
+        </Dialog>
+    );
+}
+
+export function SavedBoards(): ReactNode {
+    const dispatch = useAppDispatch();
+    const routes = useRoutes();
+    const boards = useAppSelector(selectSavedBoards);
+    const activeId = useAppSelector(selectActiveBoardId);
+    const [renaming, setRenaming] = useState<SavedBoard>();
+    const forget = async ({ id, name, code }: SavedBoard): Promise<void> => {
+        const text = `Write down its pairing code, ${code}: you need it to add this board again. Your games, layouts and ads are kept.`;
+        if (await confirm({ title: `Forget ${name}?`, text, yes: 'Forget', danger: true }))
+            dispatch(boardForgotten(id));
+    };
+    const describe = (board: SavedBoard): string =>
+        [
+            `${board.id === activeId ? 'In use · ' : ''}${describePanel(board)}`,
+            addressText(board),
+            `Pairing code ${board.code}`,
+        ].join('\n');
+    return (
+        <>
+            <Card
+                rows
+                title="Saved boards"
+                note={boards.length > 0 ? 'Tap a board to use it. Another phone needs its pairing code.' : undefined}
+            >
+                {boards.map((board) => (
+                    <Row
+                        key={board.id}
+                        lead={board.id === activeId ? 'check-circle' : 'radio-button-unchecked'}
+                        title={board.name}
+                        detail={describe(board)}
+                        testID="board-row"
+                        onPress={() => dispatch(boardChosen(board.id))}
+                    >
+                        <IconButton
+                            icon="edit"
+                            label={`Rename ${board.name}`}
+                            testID="board-rename"
+                            onPress={() => setRenaming(board)}
+                        />
+                        <IconButton
+                            icon="delete-outline"
+                            tone="danger"
+                            label={`Forget ${board.name}`}
+                            testID="board-forget"
+                            onPress={() => forget(board)}
+                        />
+                    </Row>
+                ))}
+                <Row lead="add" tone="accent" title="Add a board" onPress={() => routes.navigate('Connect')} />
+            </Card>
+            {renaming && <RenameDialog board={renaming} onClose={() => setRenaming(undefined)} />}
+        </>
+    );
+}
