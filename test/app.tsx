@@ -1,0 +1,23 @@
+/** The whole app under a phone's Jest preset, with fake timers. */
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { App } from '../App';
+
+const settle = () => act(() => jest.advanceTimersByTimeAsync(50));
+
+/** A first launch. */
+export async function openApp() {
+    jest.useFakeTimers();
+    await AsyncStorage.clear();
+    render(<App />);
+    await settle();
+}
+
+/** Presses each test id in turn. */
+export async function press(...ids) {
+    for (const id of ids) {
+        fireEvent.press(await screen.findByTestId(id));
+        await settle();
+    }
+}
