@@ -8,7 +8,7 @@ import { useAppSelector } from '../../redux/hooks';
 import { Button } from '../components/Kit/Button';
 import { Icon, type IconName } from '../components/Kit/Icon';
 import { IconButton } from '../components/Kit/IconButton';
-import { Label } from '../components/Kit/Label';
+import { Label, TIGHT } from '../components/Kit/Label';
 import { Line } from '../components/Kit/Line';
 import { Screen } from '../components/Kit/Screen';
 import { Tap } from '../components/Kit/Tap';
@@ -16,7 +16,7 @@ import { ConnectionChip } from '../components/Link/ConnectionChip';
 import { BoardPreview } from '../components/Panel/BoardPreview';
 import { usePictureRoom } from '../components/Panel/SlideView';
 import type { ScreenProps } from '../routes';
-import { FIXED, RADIUS, SPACE } from '../theme';
+import { FIXED, RADIUS, SPACE, TOUCH } from '../theme';
 
 interface Mode {
     key: keyof typeof FIXED.modes;
@@ -44,6 +44,8 @@ const MODES: Mode[] = [
     { key: 'sign', route: 'Sign', icon: 'campaign', title: 'Sign mode', text: 'Messages and welcome programs' },
 ];
 
+const BUTTONS_HEIGHT = 530;
+
 function ModeTile({ mode, onPress }: { mode: Mode; onPress(): void }): ReactNode {
     const backgroundColor = FIXED.modes[mode.key];
     const ink = inkOn(backgroundColor);
@@ -64,7 +66,10 @@ function ModeTile({ mode, onPress }: { mode: Mode; onPress(): void }): ReactNode
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
     const board = useAppSelector(selectActiveBoard);
-    const room = usePictureRoom(useWindowDimensions().height * 0.24);
+    const isBlank = useAppSelector(({ link }) => !link.status?.power || link.status.slide.kind === 'blank');
+    // The picture has the height that the buttons leave, so that a phone on its side has none.
+    const pictureHeight = useWindowDimensions().height - BUTTONS_HEIGHT;
+    const room = usePictureRoom(pictureHeight);
     useLayoutEffect(() => {
         const open = (): void => navigation.navigate('Settings');
         navigation.setOptions({
@@ -74,7 +79,16 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
     const withBoard = (route: Mode['route'] | 'Controls') => () => navigation.navigate(board ? route : 'Connect');
     return (
         <Screen>
-            <BoardPreview style={room} />
+            {pictureHeight > TOUCH && (
+                <View style={styles.picture}>
+                    <BoardPreview style={room} />
+                    {isBlank && (
+                        <Label size="note" {...TIGHT} colour={FIXED.onPanel} style={styles.blank}>
+                            Nothing on the board
+                        </Label>
+                    )}
+                </View>
+            )}
             <Line style={styles.board}>
                 <View style={styles.fill}>
                     <Label size="strong" numberOfLines={1}>
@@ -115,6 +129,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
+    picture: { justifyContent: 'center' },
+    blank: { position: 'absolute', alignSelf: 'center', paddingHorizontal: SPACE.sm, backgroundColor: FIXED.panel },
     board: { alignItems: 'center' },
     modes: { gap: SPACE.sm },
     tile: { flexDirection: 'row', gap: SPACE.lg, minHeight: 88, padding: SPACE.lg, borderRadius: RADIUS.tile },

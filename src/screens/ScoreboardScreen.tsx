@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { clamp } from '../../core/model/fields';
 import { countOf, SIDES } from '../../core/model/game';
 import { keepAwake } from '../../platform/keepAwake';
 import { useAppSelector } from '../../redux/hooks';
@@ -19,6 +20,7 @@ import { TeamTile } from '../components/Scoreboard/TeamTile';
 import { useGame } from '../components/Scoreboard/useGame';
 import { later } from '../later';
 import type { ScreenProps } from '../routes';
+import { TOUCH } from '../theme';
 
 const GameSheet = later((parts) => parts.GameSheet);
 
@@ -45,15 +47,11 @@ export function ScoreboardScreen({ navigation }: ScreenProps<'Scoreboard'>): Rea
     ));
     const isWide = width > height;
     const spare = height - insets.top - insets.bottom - CONTROLS_HEIGHT;
-    // Banners take their room from the picture, so that no button moves under a thumb.
+    const pictureHeight = clamp(spare * 0.6 + 24, 32, width / 2);
+    // Banners take their room from the picture, or cover a small one, so that no button moves under a thumb.
     const board = (
-        <View
-            style={[
-                styles.board,
-                isWide ? styles.fill : { minHeight: Math.max(48, Math.min(spare * 0.6 + 24, width / 2)) },
-            ]}
-        >
-            <BoardPreview style={styles.fill} />
+        <View style={[styles.board, isWide ? styles.fill : { minHeight: pictureHeight }]}>
+            <BoardPreview style={isWide || pictureHeight > 2 * TOUCH ? styles.fill : StyleSheet.absoluteFill} />
             <LinkNotices />
             <SceneNotice />
         </View>
@@ -101,5 +99,5 @@ const styles = StyleSheet.create({
     column: { flex: 1, gap: GAP },
     middle: { flex: 1.6 },
     tiles: { flex: 1, flexDirection: 'row', gap: GAP },
-    board: { gap: GAP / 2 },
+    board: { gap: GAP / 2, justifyContent: 'flex-end' },
 });

@@ -52,7 +52,7 @@ function Picker({ navigation }: ScreenProps<'SportPicker'>): ReactNode {
             )}
             {latest && (
                 <Label size="note" tone="quiet">
-                    Or start a new game. An unfinished one is kept here.
+                    Or start a new game, and keep this one for later.
                 </Label>
             )}
             <SportGrid detail={(key) => describeFormat(selectSetup(store.getState(), key).format)} onPick={start} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPORT_KEYS, type SportKey, SPORTS } from '../../../core/model/sport';
 import { RADIUS, SPACE, useTheme } from '../../theme';
@@ -18,13 +18,16 @@ interface SportGridProps {
 
 export function SportGrid({ detail, onPick }: SportGridProps): ReactNode {
     const theme = useTheme();
+    const { width, height } = useWindowDimensions();
+    // Five to a row on a screen that is on its side, and otherwise two.
+    const flexBasis = width > height ? '18%' : '40%';
     return (
         <Line wrap>
             {SPORT_KEYS.map((key) => (
                 <Tap
                     key={key}
                     testID={`sport-${key}`}
-                    style={[styles.sport, { backgroundColor: theme.card }]}
+                    style={[styles.sport, { backgroundColor: theme.card, flexBasis }]}
                     onPress={() => onPick(key)}
                 >
                     <Icon name={sportIcon(key)} size={36} tone="accent" />
@@ -41,5 +44,5 @@ export function SportGrid({ detail, onPick }: SportGridProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    sport: { flexGrow: 1, flexBasis: '40%', gap: 2, padding: SPACE.md, borderRadius: RADIUS.tile },
+    sport: { flexGrow: 1, gap: 2, paddingVertical: SPACE.md, borderRadius: RADIUS.tile },
 });
