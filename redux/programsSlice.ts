@@ -4,11 +4,15 @@ import { type Page, type Program, programSchema } from '../core/model/program';
 
 import { adDeleted } from './adsSlice';
 import { entitiesSchema } from './entities';
-import { statusHeard } from './linkSlice';
+import { boardSwitched, statusHeard } from './linkSlice';
 
 export const programsSchema = entitiesSchema(programSchema);
 
 const adapter = createEntityAdapter<Program>();
+
+function markRunning({ entities }: EntityState<Program, string>, runningId: string | undefined): void {
+    for (const program of Object.values(entities)) program.state = program.id === runningId ? 'running' : 'idle';
+}
 
 export const programsSlice = createSlice({
     name: 'programs',
@@ -22,11 +26,8 @@ export const programsSlice = createSlice({
                     if (program.pages.some(showsAd)) program.pages = program.pages.filter((page) => !showsAd(page));
                 }
             })
-            .addCase(statusHeard, (state, { payload }) => {
-                for (const program of Object.values(state.entities)) {
-                    program.state = program.id === payload.program?.id ? 'running' : 'idle';
-                }
-            }),
+            .addCase(statusHeard, (state, { payload }) => markRunning(state, payload.program?.id))
+            .addCase(boardSwitched, (state) => markRunning(state, undefined)),
 });
 
 export const { programSaved, programDeleted } = programsSlice.actions;

@@ -1,7 +1,20 @@
 import type { ReactNode } from 'react';
 
 import { Screen } from '../components/Kit/Screen';
+import { OnTheBoard } from '../components/Sign/OnTheBoard';
+import { ProgramList } from '../components/Sign/ProgramList';
+import { QuickMessage } from '../components/Sign/QuickMessage';
+import { TeamsRow } from '../components/Sign/TeamsRow';
+import { useCanPin } from '../components/Sign/useCanPin';
 
 export function SignScreen(): ReactNode {
-    return <Screen>{null}</Screen>;
+    const canPin = useCanPin();
+    return (
+        <Screen top={canPin && <OnTheBoard />}>
+            {!canPin && <OnTheBoard />}
+            <QuickMessage />
+            <ProgramList />
+            <TeamsRow />
+        </Screen>
+    );
 }

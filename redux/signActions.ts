@@ -1,0 +1,71 @@
+/** What the user can do in Sign mode. */
+import type { TeamNames } from '../core/model/fillIns';
+import { freeName } from '../core/model/names';
+import type { Message, Program } from '../core/model/program';
+import { adsOfPages } from '../core/model/signs';
+import type { WishOf } from '../core/protocol/commands';
+import { newId } from '../platform/ids';
+
+import { selectAdsById } from './adsSlice';
+import { wish, withdrawWish } from './boardActions';
+import { refusalChanged, selectStatus } from './linkSlice';
+import { programDeleted, programSaved, selectPrograms } from './programsSlice';
+import { selectGameTeams, selectRunWish, selectSignTeams, selectWaiting } from './signSelectors';
+import { messageUsed, selectMessageSeconds, teamsTyped } from './signSlice';
+import type { Thunk } from './state';
+
+export const sendMessage =
+    (message: Message): Thunk =>
+    (dispatch, getState) => {
+        const [teams, seconds] = [selectSignTeams(getState()), selectMessageSeconds(getState())];
+        dispatch(wish({ type: 'message', message, teams, seconds }));
+        dispatch(messageUsed(message));
+    };
+
+/** Gives the scores back if the message covers them, and otherwise leaves the board blank. */
+export const takeDownMessage = (): Thunk => (dispatch, getState) =>
+    dispatch(wish({ type: selectStatus(getState())?.scene === 'scores' ? 'showScores' : 'clean' }));
+
+export const nameSignTeams =
+    (names: TeamNames): Thunk =>
+    (dispatch, getState) => {
+        dispatch(teamsTyped({ names, over: selectGameTeams(getState()) }));
+    };
+
+/** For a program that `whyNotStart` has nothing against. */
+export const startProgram =
+    (program: Program, resume?: WishOf<'startProgram'>['resume']): Thunk =>
+    (dispatch, getState) => {
+        const ads = adsOfPages(program.pages, selectAdsById(getState()));
+        dispatch(refusalChanged(null));
+        dispatch(wish({ type: 'startProgram', sign: { program, ads, teams: selectSignTeams(getState()) }, resume }));
+    };
+
+/** Sends the running program as it now is. It ends when it would have, unless its run length was changed. */
+export const updateRun =
+    (program: Program): Thunk =>
+    (dispatch, getState, { device }) => {
+        const run = selectStatus(getState())?.program;
+        const { runMinutes } = program;
+        if (!run?.endsAt || !runMinutes || runMinutes !== selectRunWish(getState())?.sign.program.runMinutes) {
+            return dispatch(startProgram(program));
+        }
+        const elapsedMs = Math.max(0, Math.round(runMinutes * 60_000 - (run.endsAt - device.now())));
+        dispatch(startProgram(program, { elapsedMs, overGame: run.overGame }));
+    };
+
+export const duplicateProgram =
+    (program: Program): Thunk =>
+    (dispatch, getState) => {
+        const name = freeName(program.name, selectPrograms(getState()));
+        dispatch(programSaved({ ...program, id: newId(), name, state: 'idle' }));
+    };
+
+/** A start that is still waiting is called off. A run goes on until it is stopped. */
+export const deleteProgram =
+    (id: string): Thunk =>
+    (dispatch, getState) => {
+        const start = selectWaiting(getState(), 'startProgram');
+        if (start?.sign.program.id === id) dispatch(withdrawWish(start.id));
+        dispatch(programDeleted(id));
+    };

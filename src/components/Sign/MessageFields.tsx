@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+
+import { BLACK, onPanel } from '../../../core/draw/colour';
+import { isReadable } from '../../../core/draw/textCheck';
+import { boardTextSchema } from '../../../core/model/fields';
+import type { Message } from '../../../core/model/program';
+import { selectPanel } from '../../../redux/boardsSlice';
+import { useAppSelector } from '../../../redux/hooks';
+import { TextWarnings } from '../Canvas/TextWarnings';
+import { ColourPicker } from '../Kit/ColourPicker';
+import { Notice } from '../Kit/Notice';
+import { ToggleRow } from '../Kit/Toggle';
+
+import { DraftPreview } from './DraftPreview';
+import { MessageText } from './MessageText';
+import { useMessageCheck } from './useMessageCheck';
+
+interface MessageFieldsProps {
+    /** Starts the test ids. */
+    kind: 'message' | 'page';
+    message: Message;
+    onChange(message: Message): void;
+    error: string | undefined;
+    /** How long it shows, or `null` if it stays. */
+    seconds: number | null;
+    onSeconds(seconds: number): void;
+    /** The control for `seconds`. */
+    children: ReactNode;
+}
+
+function Outcome({ kind, message, onChange, seconds, onSeconds }: Omit<MessageFieldsProps, 'children'>): ReactNode {
+    const { passSeconds, ...check } = useMessageCheck(message);
+    return (
+        <>
+            <DraftPreview message={message} testID={`${kind}-preview`} />
+            {!check.fits && (
+                <Notice
+                    icon="warning-amber"
+                    text="Too long for the board: the end is cut off"
+                    testID={`${kind}-too-long`}
+                    action={{
+                        label: 'Scroll it',
+                        testID: `${kind}-fix-scroll`,
+                        onPress: () => onChange({ ...message, scroll: true }),
+                    }}
+                />
+            )}
+            {seconds !== null && seconds < passSeconds && (
+                <Notice
+                    icon="warning-amber"
+                    text={`It needs ${passSeconds} s to scroll by, and has ${seconds} s`}
+                    testID={`${kind}-too-short`}
+                    action={{
+                        label: `Use ${passSeconds} s`,
+                        testID: `${kind}-fix-time`,
+                        onPress: () => onSeconds(passSeconds),
+                    }}
+                />
+            )}
+            <TextWarnings check={{ ...check, fits: true, fitsAtSize: true }} />
+        </>
+    );
+}
+
+/** The fields of a quick message and of a program's text page, with a preview and whatever is wrong with it. */
+export function MessageFields({ children, ...props }: MessageFieldsProps): ReactNode {
+    const { kind, message, onChange, error } = props;
+    const panel = useAppSelector(selectPanel);
+    const canShow = message.text.trim() !== '' && boardTextSchema.safeParse(message.text).success;
+    return (
+        <>
+            <MessageText kind={kind} text={message.text} error={error} onChange={(text) => onChange({ ...message, text })} />
+            {canShow && <Outcome {...props} />}
+            {children}
+            <ToggleRow
+                label="Scroll"
+                value={message.scroll}
+                testID={`${kind}-scroll`}
+                onChange={(scroll) => onChange({ ...message, scroll })}
+            />
+            <ColourPicker
+                label="Colour"
+                value={onPanel(message.colour, BLACK, panel)}
+                only={(colour) => isReadable(colour, BLACK, panel)}
+                testID={`${kind}-colour`}
+                onChange={(colour) => onChange({ ...message, colour })}
+            />
+        </>
+    );
+}

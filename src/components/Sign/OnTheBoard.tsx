@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import type { Wish } from '../../../core/protocol/commands';
+import { selectPendingWishes, wish, withdrawWish } from '../../../redux/boardActions';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { selectIsBusy } from '../../../redux/linkSlice';
+import { takeDownMessage } from '../../../redux/signActions';
+import type { RootState } from '../../../redux/state';
+import { DIGITS, SPACE } from '../../theme';
+import { Button } from '../Kit/Button';
+import { Label } from '../Kit/Label';
+import { Line } from '../Kit/Line';
+import { Notice } from '../Kit/Notice';
+import { BoardPreview } from '../Panel/BoardPreview';
+import { usePictureRoom } from '../Panel/SlideView';
+
+import { TimeLeft } from './TimeLeft';
+
+const PICTURE_HEIGHT = 120;
+const SCENES = { blank: 'Nothing', scores: 'The scores', ad: 'An ad break', message: 'A message', program: 'A program' };
+
+function selectScene(state: RootState) {
+    const { status, phase } = state.link;
+    const isHeard = phase === 'connected';
+    return {
+        caption: isHeard || !status ? 'On the board now' : 'Last seen on the board',
+        title: status ? ((status.top === 'program' && status.program?.name) || SCENES[status.top]) : 'Not known',
+        endsAt: isHeard ? status?.overlay?.endsAt : undefined,
+        isMessage: status?.top === 'message',
+        isDark: isHeard && status?.power === false,
+        isBusy: selectIsBusy(state),
+    };
+}
+
+function waitingWords(waiting: Wish): string | null {
+    if (waiting.type === 'message') return `Waiting to send: ${waiting.message.text.replace(/\s+/g, ' ').slice(0, 60)}`;
+    return waiting.type === 'clean' ? 'Waiting to clear the board' : null;
+}
+
+/** A message, or its taking down, that is kept for when the board is back. */
+function Waiting(): ReactNode {
+    const dispatch = useAppDispatch();
+    const pending = useAppSelector(selectPendingWishes);
+    if (useAppSelector((state) => state.link.phase === 'connected')) return null;
+    return pending.map((each) => {
+        const text = waitingWords(each);
+        const cancel = { label: 'Cancel', testID: 'message-cancel', onPress: () => dispatch(withdrawWish(each.id)) };
+        return text && <Notice key={each.id} calm icon="schedule" text={text} testID="message-waiting" action={cancel} />;
+    });
+}
+
+/** The board's own picture, what that is in words, and the way to take a message down. */
+export function OnTheBoard(): ReactNode {
+    const dispatch = useAppDispatch();
+    const room = usePictureRoom(PICTURE_HEIGHT);
+    const { caption, title, endsAt, isMessage, isDark, isBusy } = useAppSelector(selectScene, shallowEqual);
+    const turnOn = { label: 'Turn on', testID: 'sign-turn-on', onPress: () => dispatch(wish({ type: 'power', on: true })) };
+    return (
+        <View style={styles.block}>
+            <Line style={styles.line}>
+                <View style={styles.half}>
+                    <BoardPreview style={room} />
+                </View>
+                <View style={[styles.half, styles.words]}>
+                    <Label size="small" tone="quiet">
+                        {caption}
+                    </Label>
+                    <Label size="strong" numberOfLines={2} testID="sign-showing" style={DIGITS}>
+                        {endsAt === undefined ? title : <>{title} · <TimeLeft endsAt={endsAt} /></>}
+                    </Label>
+                    {isMessage && (
+                        <Button
+                            label="Take down"
+                            disabled={isBusy}
+                            testID="message-clear"
+                            onPress={() => dispatch(takeDownMessage())}
+                        />
+                    )}
+                </View>
+            </Line>
+            {isDark && <Notice icon="tv-off" text="The display is off" action={isBusy ? undefined : turnOn} />}
+            <Waiting />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    block: { gap: SPACE.sm },
+    line: { alignItems: 'center', gap: SPACE.md, minHeight: 92 },
+    half: { flex: 1 },
+    words: { gap: 2 },
+});

@@ -1,0 +1,46 @@
+import { type ReactNode, useState } from 'react';
+
+import { LIMITS } from '../../../core/model/limits';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectIsBusy } from '../../../redux/linkSlice';
+import { selectPrograms } from '../../../redux/programsSlice';
+import type { RootState } from '../../../redux/state';
+import { useRoutes } from '../../routes';
+import { Card } from '../Kit/Card';
+import { hasRoom } from '../Kit/RecordActions';
+import { Row } from '../Kit/Row';
+
+import { ProgramRow, UnknownRunRow } from './ProgramRow';
+
+function selectUnknownRun({ link, programs }: RootState): string | null {
+    const run = link.status?.program;
+    return run && !programs.entities[run.id] ? run.name : null;
+}
+
+export function ProgramList(): ReactNode {
+    const routes = useRoutes();
+    const programs = useAppSelector(selectPrograms);
+    const unknownRun = useAppSelector(selectUnknownRun);
+    const isBusy = useAppSelector(selectIsBusy);
+    const isRefused = useAppSelector((state) => state.link.refusal !== null);
+    const [sentId, setSentId] = useState<string>();
+    const add = (): void => {
+        if (hasRoom(programs.length, LIMITS.programs, 'programs')) routes.navigate('ProgramEditor');
+    };
+    return (
+        <Card rows title="Programs" note={isBusy ? 'Another phone has control. Take over to start or stop one.' : undefined}>
+            {unknownRun !== null && <UnknownRunRow name={unknownRun} />}
+            {programs.map((program) => (
+                <ProgramRow key={program.id} program={program} hasFailed={isRefused && program.id === sentId} onSent={setSentId} />
+            ))}
+            <Row
+                lead="add-circle"
+                tone="accent"
+                title="New program"
+                detail={programs.length === 0 ? 'Welcomes, notices and sponsors that the board shows in turn, with no phone needed' : undefined}
+                testID="program-new"
+                onPress={add}
+            />
+        </Card>
+    );
+}

@@ -1,0 +1,141 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LIMITS } from '../../../core/model/limits';
+import type { Program } from '../../../core/model/program';
+import { lengthInWords, pageCount, whyNotStart } from '../../../core/model/signs';
+import { selectAdsById } from '../../../redux/adsSlice';
+import { useAppSelector, useAppStore } from '../../../redux/hooks';
+import { selectCanCommand, selectIsBusy } from '../../../redux/linkSlice';
+import { deleteProgram, duplicateProgram, startProgram, updateRun } from '../../../redux/signActions';
+import { selectCoversGame, selectIsRunOutdated, selectWaiting } from '../../../redux/signSelectors';
+import { useRoutes } from '../../routes';
+import { SPACE } from '../../theme';
+import { Button } from '../Kit/Button';
+import { confirm } from '../Kit/confirm';
+import { Line } from '../Kit/Line';
+import { Notice } from '../Kit/Notice';
+import { hasRoom, RecordActions } from '../Kit/RecordActions';
+import { Row } from '../Kit/Row';
+
+import { CancelButton, RunState, StateLine, StopButton } from './RunState';
+
+/** A program's name above, and its state and buttons below. */
+function Frame({ heading, children }: { heading: ReactNode; children: ReactNode }): ReactNode {
+    return (
+        <View testID="program-row">
+            {heading}
+            <View style={styles.controls}>{children}</View>
+        </View>
+    );
+}
+
+/** A program that the board runs and this phone lacks: another phone's, or one that was deleted. */
+export function UnknownRunRow({ name }: { name: string }): ReactNode {
+    return (
+        <Frame heading={<Row title={name} detail="On the board, but not saved on this phone" />}>
+            <RunState />
+            <Line>
+                <StopButton name={name} />
+            </Line>
+        </Frame>
+    );
+}
+
+interface ProgramRowProps {
+    program: Program;
+    /** The board turned down its last start. */
+    hasFailed: boolean;
+    onSent(id: string): void;
+}
+
+export const ProgramRow = memo(function ProgramRow({ program, hasFailed, onSent }: ProgramRowProps): ReactNode {
+    const { id, name, pages, runMinutes } = program;
+    const { dispatch, getState } = useAppStore();
+    const routes = useRoutes();
+    const isBusy = useAppSelector(selectIsBusy);
+    const canCommand = useAppSelector(selectCanCommand);
+    const problem = useAppSelector((state) => whyNotStart(program, selectAdsById(state)));
+    const isRunning = program.state === 'running';
+    const isOutdated = useAppSelector((state) => isRunning && selectIsRunOutdated(state));
+    const startId = useAppSelector((state) => {
+        const start = selectWaiting(state, 'startProgram');
+        return start?.sign.program.id === id ? start.id : null;
+    });
+
+    const start = async (): Promise<void> => {
+        if (problem) return void confirm({ title: `${name} can’t start`, text: problem });
+        const question = {
+            title: 'Cover the scores?',
+            text: `A game is on the board. The scores come back when ${name} ends or is stopped.`,
+            yes: 'Start',
+        };
+        if (selectCoversGame(getState()) && !(await confirm(question))) return;
+        onSent(id);
+        dispatch(startProgram(program));
+    };
+    const update = (): void => {
+        onSent(id);
+        dispatch(updateRun(program));
+    };
+    const duplicate = (): void => {
+        if (hasRoom(getState().programs.ids.length, LIMITS.programs, 'programs')) dispatch(duplicateProgram(program));
+    };
+
+    const state = (): ReactNode => {
+        if (startId) {
+            const words = canCommand ? 'Sending to the board…' : 'Waiting to start: the board is offline';
+            return <StateLine icon="schedule" tone="caution">{words}</StateLine>;
+        }
+        if (isRunning) return <RunState />;
+        if (problem) return <StateLine icon="info-outline" tone="caution">{problem}</StateLine>;
+        if (hasFailed) return <StateLine icon="error-outline" tone="danger">Did not start. The board is unchanged.</StateLine>;
+        return <StateLine icon="pause-circle-outline" tone="quiet">Idle</StateLine>;
+    };
+    const button = (): ReactNode => {
+        if (startId) return <CancelButton wishId={startId} />;
+        if (isRunning) return <StopButton name={name} />;
+        const label = hasFailed ? 'Retry' : 'Start';
+        return (
+            <Button
+                grow
+                kind={problem ? 'plain' : 'primary'}
+                icon="play-arrow"
+                label={label}
+                aria-label={`${label} ${name}`}
+                disabled={isBusy}
+                testID="program-start"
+                onPress={start}
+            />
+        );
+    };
+    const length = runMinutes === null ? 'runs until stopped' : `runs for ${lengthInWords(runMinutes * 60)}`;
+    const open = (): void => routes.navigate('ProgramEditor', { id });
+    return (
+        <Frame heading={<Row title={name} detail={`${pageCount(pages.length)} · ${length}`} testID="program-open" onPress={open} />}>
+            {state()}
+            {isOutdated && !startId && (
+                <Notice
+                    icon="sync"
+                    text={hasFailed ? 'The update failed' : 'The board still shows the earlier version'}
+                    testID="program-outdated"
+                    action={canCommand && !problem ? { label: 'Update', testID: 'program-update', onPress: update } : undefined}
+                />
+            )}
+            <Line>
+                {button()}
+                <RecordActions
+                    kind="program"
+                    name={name}
+                    consequence={() => (isRunning ? 'The board goes on running it until you stop it.' : null)}
+                    onDuplicate={duplicate}
+                    onDelete={() => dispatch(deleteProgram(id))}
+                />
+            </Line>
+        </Frame>
+    );
+});
+
+const styles = StyleSheet.create({
+    controls: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+});

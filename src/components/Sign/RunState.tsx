@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { wish, withdrawWish } from '../../../redux/boardActions';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
+import { selectIsBusy } from '../../../redux/linkSlice';
+import { selectWaiting } from '../../../redux/signSelectors';
+import { DIGITS, SPACE, type Tone } from '../../theme';
+import { Button } from '../Kit/Button';
+import { Icon, type IconName } from '../Kit/Icon';
+import { Label } from '../Kit/Label';
+import { Line } from '../Kit/Line';
+
+import { TimeLeft } from './TimeLeft';
+
+/** One line on how a program stands with the board. */
+export function StateLine({ icon, tone, children }: { icon: IconName; tone: Tone; children: ReactNode }): ReactNode {
+    return (
+        <Line style={styles.line}>
+            <Icon name={icon} size={20} tone={tone} />
+            <Label size="note" tone={tone} testID="program-state" style={[styles.words, DIGITS]}>
+                {children}
+            </Label>
+        </Line>
+    );
+}
+
+/** For the program that the board runs, or ran when it was last heard from. */
+export function RunState(): ReactNode {
+    const run = useAppSelector((state) => state.link.status?.program, shallowEqual);
+    const isHeard = useAppSelector((state) => state.link.phase === 'connected');
+    const isStopping = useAppSelector((state) => !!selectWaiting(state, 'stopProgram'));
+    if (!run || !isHeard) {
+        return (
+            <StateLine icon="schedule" tone="caution">
+                {isStopping ? 'Waiting to stop: the board is offline' : 'Running when the board was last seen'}
+            </StateLine>
+        );
+    }
+    return (
+        <StateLine icon="play-circle" tone="go">
+            Running · page {run.page} of {run.pages} · {run.endsAt === null ? 'until stopped' : <TimeLeft endsAt={run.endsAt} />}
+        </StateLine>
+    );
+}
+
+export function CancelButton({ wishId }: { wishId: string }): ReactNode {
+    const dispatch = useAppDispatch();
+    return <Button grow icon="close" label="Cancel" testID="program-cancel" onPress={() => dispatch(withdrawWish(wishId))} />;
+}
+
+export function StopButton({ name }: { name: string }): ReactNode {
+    const dispatch = useAppDispatch();
+    const isBusy = useAppSelector(selectIsBusy);
+    const waiting = useAppSelector((state) => state.link.phase !== 'connected' && selectWaiting(state, 'stopProgram'));
+    if (waiting) return <CancelButton wishId={waiting.id} />;
+    return (
+        <Button
+            grow
+            icon="stop"
+            label="Stop"
+            aria-label={`Stop ${name}`}
+            disabled={isBusy}
+            testID="program-stop"
+            onPress={() => dispatch(wish({ type: 'stopProgram' }))}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    line: { alignItems: 'center', gap: SPACE.xs },
+    words: { flex: 1, fontWeight: '600' },
+});
