@@ -41,6 +41,8 @@ interface ColourPickerProps {
     palette?: Palette;
     /** A colour not to offer, such as that of the background. */
     except?: string;
+    /** Offers only the colours that pass this test. */
+    only?(colour: string): boolean;
     /** Each swatch's id is this, a hyphen and its six hex digits. */
     testID?: string;
 }
@@ -51,12 +53,13 @@ export function ColourPicker({
     onChange,
     palette,
     except,
+    only = () => true,
     testID = 'colour',
 }: ColourPickerProps): ReactNode {
     const theme = useTheme();
     const isRed = useAppSelector((state) => selectPanel(state).colourType === 'red');
     const swatches = Object.entries(palette ?? (isRed ? RED_COLOURS : LED_COLOURS)).filter(
-        ([colour]) => colour !== except,
+        ([colour]) => colour !== except && only(colour),
     );
     return (
         <View style={styles.group}>
