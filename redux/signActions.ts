@@ -10,7 +10,7 @@ import { selectAdsById } from './adsSlice';
 import { wish, withdrawWish } from './boardActions';
 import { refusalChanged, selectStatus } from './linkSlice';
 import { programDeleted, programSaved, selectPrograms } from './programsSlice';
-import { selectGameTeams, selectRunWish, selectSignTeams, selectWaiting } from './signSelectors';
+import { selectGameTeams, selectRunTeams, selectRunWish, selectSignTeams, selectWaiting } from './signSelectors';
 import { messageUsed, selectMessageSeconds, teamsTyped } from './signSlice';
 import type { Thunk } from './state';
 
@@ -32,26 +32,32 @@ export const nameSignTeams =
         dispatch(teamsTyped({ names, over: selectGameTeams(getState()) }));
     };
 
-/** For a program that `whyNotStart` has nothing against. */
-export const startProgram =
-    (program: Program, resume?: WishOf<'startProgram'>['resume']): Thunk =>
+const send =
+    (program: Program, teams: TeamNames, resume?: WishOf<'startProgram'>['resume']): Thunk =>
     (dispatch, getState) => {
         const ads = adsOfPages(program.pages, selectAdsById(getState()));
         dispatch(refusalChanged(null));
-        dispatch(wish({ type: 'startProgram', sign: { program, ads, teams: selectSignTeams(getState()) }, resume }));
+        dispatch(wish({ type: 'startProgram', sign: { program, ads, teams }, resume }));
     };
+
+/** For a program that `whyNotStart` has nothing against. */
+export const startProgram =
+    (program: Program): Thunk =>
+    (dispatch, getState) =>
+        dispatch(send(program, selectSignTeams(getState())));
 
 /** Sends the running program as it now is. It ends when it would have, unless its run length was changed. */
 export const updateRun =
     (program: Program): Thunk =>
     (dispatch, getState, { device }) => {
         const run = selectStatus(getState())?.program;
+        const teams = selectRunTeams(getState());
         const { runMinutes } = program;
         if (!run?.endsAt || !runMinutes || runMinutes !== selectRunWish(getState())?.sign.program.runMinutes) {
-            return dispatch(startProgram(program));
+            return dispatch(send(program, teams));
         }
         const elapsedMs = Math.max(0, Math.round(runMinutes * 60_000 - (run.endsAt - device.now())));
-        dispatch(startProgram(program, { elapsedMs, overGame: run.overGame }));
+        dispatch(send(program, teams, { elapsedMs, overGame: run.overGame }));
     };
 
 export const duplicateProgram =

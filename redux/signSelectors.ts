@@ -46,18 +46,20 @@ export function selectRunWish(state: RootState): WishOf<'startProgram'> | undefi
     return wish?.type === 'startProgram' ? wish : undefined;
 }
 
+/** The names for an update of the run. The end of a game takes its names away, but not off the sign. */
+export function selectRunTeams(state: RootState): TeamNames {
+    const teams = selectSignTeams(state);
+    return teams === UNNAMED_TEAMS ? (selectRunWish(state)?.sign.teams ?? teams) : teams;
+}
+
 /** Whether the running program, an ad in it or its team names have been changed here since it was sent. */
 export const selectIsRunOutdated = createSelector(
     [
         (state: RootState) => selectRunWish(state)?.sign,
         (state: RootState) => state.programs.entities[state.link.status?.program?.id ?? ''],
         selectAdsById,
-        selectSignTeams,
+        selectRunTeams,
     ],
-    (sent, program, adsById, names): boolean => {
-        if (!sent || !program) return false;
-        // The end of a game takes its names away, which is no reason to take them off the sign.
-        const teams = names === UNNAMED_TEAMS ? sent.teams : names;
-        return lookOf(sent) !== lookOf({ program, ads: adsOfPages(program.pages, adsById), teams });
-    },
+    (sent, program, adsById, teams): boolean =>
+        !!sent && !!program && lookOf(sent) !== lookOf({ program, ads: adsOfPages(program.pages, adsById), teams }),
 );

@@ -1,6 +1,6 @@
 import { fillIn, type TeamNames } from '../model/fillIns';
 import { localTime, msToNextMinute } from '../model/localTime';
-import type { Message } from '../model/program';
+import type { Message, Program } from '../model/program';
 import { sirenAt } from '../model/siren';
 import type { Slide } from '../model/slide';
 import type { Sign } from '../protocol/commands';
@@ -30,7 +30,11 @@ function textSlide(
 }
 
 /** The page of a program that shows now, and when it ends. */
-export function pageAt(sign: Sign, startedAt: number, place: Place): { slide: Slide; index: number; end: number } {
+export function pageAt(
+    sign: Omit<Sign, 'program'> & { program: Pick<Program, 'pages'> },
+    startedAt: number,
+    place: Place,
+): { slide: Slide; index: number; end: number } {
     const { pages } = sign.program;
     const { index, start, end } = turnAt(pages, startedAt, place.now.mono);
     const page = pages[index];

@@ -72,3 +72,11 @@ export function timeLeftFace(endsAt: number, now: number): ClockFace {
 }
 
 export const pageCount = (count: number): string => (count === 1 ? '1 page' : `${count} pages`);
+
+const EXCERPT = 48;
+
+/** The start of a text, on one line. */
+export function excerptOf(text: string): string {
+    const characters = [...text.replace(/\s+/g, ' ').trim()];
+    return characters.length > EXCERPT ? `${characters.slice(0, EXCERPT).join('').trimEnd()}…` : characters.join('');
+}

@@ -1,7 +1,180 @@
-import type { ReactNode } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
 
+import type { Ad } from '../../core/model/ad';
+import { LIMITS } from '../../core/model/limits';
+import type { Message, Page, Program } from '../../core/model/program';
+import { BLANK_MESSAGE } from '../../core/model/signs';
+import { newId } from '../../platform/ids';
+import { useAppStore } from '../../redux/hooks';
+import { programSaved, selectPrograms, selectProgramsById } from '../../redux/programsSlice';
+import { Button } from '../components/Kit/Button';
+import { confirm } from '../components/Kit/confirm';
+import { IconButton } from '../components/Kit/IconButton';
+import { Line } from '../components/Kit/Line';
+import { Notice } from '../components/Kit/Notice';
+import { ReorderList } from '../components/Kit/ReorderList';
 import { Screen } from '../components/Kit/Screen';
+import { AdPicker } from '../components/Sign/AdPicker';
+import { PageDialog } from '../components/Sign/PageDialog';
+import { PageRow } from '../components/Sign/PageRow';
+import { ProgramFields, programFieldsSchema } from '../components/Sign/ProgramFields';
+import { ProgramPreview } from '../components/Sign/ProgramPreview';
+import { StartingPoints } from '../components/Sign/StartingPoints';
+import { useCanPin } from '../components/Sign/useCanPin';
+import { usePages } from '../components/Sign/usePages';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import type { ScreenProps } from '../routes';
 
-export function ProgramEditorScreen(): ReactNode {
-    return <Screen>{null}</Screen>;
+const TEXT_SECONDS = 5;
+
+const newProgram = (): Program => ({ id: newId(), name: '', pages: [], runMinutes: null, state: 'idle' });
+
+export function ProgramEditorScreen({ route, navigation }: ScreenProps<'ProgramEditor'>): ReactNode {
+    const { dispatch, getState } = useAppStore();
+    const [saved] = useState(() => selectProgramsById(getState())[route.params?.id ?? ''] ?? newProgram());
+    const { control, handleSubmit, formState } = useForm({
+        defaultValues: { name: saved.name, runMinutes: String(saved.runMinutes ?? '') },
+        resolver: zodResolver(programFieldsSchema(selectPrograms(getState()), saved.id)),
+    });
+    const { rows, pages, touchedIndex, isChanged, removed, insert, replace, remove, reorder } = usePages(saved.pages);
+    const [openIndex, setOpenIndex] = useState<number>();
+    const [newPage, setNewPage] = useState<Page>();
+    const [isPickingAd, setPickingAd] = useState(false);
+    const openPage = newPage ?? pages[openIndex ?? -1];
+    const leave = useLeaveGuard(formState.isDirty || isChanged || openPage !== undefined);
+    const canPin = useCanPin();
+    useLayoutEffect(
+        () => navigation.setOptions({ title: saved.name ? 'Edit program' : 'New program' }),
+        [navigation, saved],
+    );
+
+    const save = handleSubmit((fields) => {
+        const state = selectProgramsById(getState())[saved.id]?.state ?? 'idle';
+        dispatch(programSaved({ id: saved.id, ...fields, pages, state }));
+        leave();
+    });
+    const hasRoomFor = (count: number): boolean => {
+        const fits = pages.length + count <= LIMITS.programPages;
+        const text = `A program holds at most ${LIMITS.programPages} pages, and this one has ${pages.length}.`;
+        if (!fits) void confirm({ title: 'No room for more pages', text });
+        return fits;
+    };
+    const addText = (message: Message): void => {
+        if (hasRoomFor(1)) setNewPage({ type: 'text', ...message, durationSec: TEXT_SECONDS });
+    };
+    const addAds = (ads: Ad[]): void => {
+        setPickingAd(false);
+        insert(
+            pages.length,
+            ads.map(({ id, durationSec }) => ({ type: 'ad', adId: id, durationSec })),
+        );
+    };
+    const closePage = (): void => {
+        setNewPage(undefined);
+        setOpenIndex(undefined);
+    };
+    const savePage = (page: Page): void => {
+        if (openIndex === undefined) insert(pages.length, [page]);
+        else replace(openIndex, page);
+        closePage();
+    };
+
+    const preview = pages.length > 0 && (
+        <ProgramPreview pages={pages} firstIndex={touchedIndex} isCovered={openPage !== undefined || isPickingAd} />
+    );
+    const bottom = (
+        <>
+            {removed && (
+                <Notice
+                    calm
+                    icon="delete-outline"
+                    text={`Page ${removed.index + 1} removed`}
+                    action={{
+                        label: 'Undo',
+                        testID: 'page-undo',
+                        onPress: () => insert(removed.index, [removed.page]),
+                    }}
+                />
+            )}
+            <Line>
+                <Button
+                    grow
+                    icon="add"
+                    label="Text"
+                    aria-label="Add a text page"
+                    testID="page-add-text"
+                    onPress={() => addText(BLANK_MESSAGE)}
+                />
+                <Button
+                    grow
+                    icon="add"
+                    label="Ad"
+                    aria-label="Add an ad page"
+                    testID="page-add-ad"
+                    onPress={() => hasRoomFor(1) && setPickingAd(true)}
+                />
+                <Button grow kind="primary" label="Save" testID="program-save" onPress={save} />
+            </Line>
+        </>
+    );
+    return (
+        <Screen list top={canPin && preview} bottom={bottom}>
+            <ReorderList
+                kind="page"
+                items={rows}
+                keyOf={({ key }) => key}
+                nameOf={(_, index) => `page ${index + 1}`}
+                renderItem={({ page }, index) => (
+                    <PageRow page={page} index={index} onOpen={setOpenIndex} onChange={replace} />
+                )}
+                renderActions={({ page }, index) => (
+                    <>
+                        <IconButton
+                            icon="content-copy"
+                            label={`Duplicate page ${index + 1}`}
+                            testID="page-duplicate"
+                            onPress={() => hasRoomFor(1) && insert(index + 1, [page])}
+                        />
+                        <IconButton
+                            icon="delete-outline"
+                            tone="danger"
+                            label={`Remove page ${index + 1}`}
+                            testID="page-delete"
+                            onPress={() => remove(index, page)}
+                        />
+                    </>
+                )}
+                onReorder={reorder}
+                header={
+                    <>
+                        {!canPin && preview}
+                        <ProgramFields control={control} />
+                    </>
+                }
+                footer={
+                    <StartingPoints
+                        title={pages.length === 0 ? 'No pages yet. Start from' : 'Add a page from'}
+                        onChoose={addText}
+                    />
+                }
+            />
+            {openPage && (
+                <PageDialog
+                    title={openIndex === undefined ? 'New text page' : `Page ${openIndex + 1}`}
+                    page={openPage}
+                    onSave={savePage}
+                    onClose={closePage}
+                />
+            )}
+            {isPickingAd && (
+                <AdPicker
+                    room={LIMITS.programPages - pages.length}
+                    onPick={addAds}
+                    onClose={() => setPickingAd(false)}
+                />
+            )}
+        </Screen>
+    );
 }

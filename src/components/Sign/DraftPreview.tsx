@@ -38,7 +38,10 @@ export function DraftPreview({ message, testID }: { message: Message; testID: st
     const room = usePictureRoom(HEIGHT);
     const { colour, scroll } = message;
     const text = useFilledIn(message.text);
-    const slide = useMemo((): Slide => ({ kind: 'text', text, colour, scroll, startedAt: now() }), [text, colour, scroll]);
+    const slide = useMemo(
+        (): Slide => ({ kind: 'text', text, colour, scroll, startedAt: now() }),
+        [text, colour, scroll],
+    );
     return (
         <View style={[styles.frame, { borderColor: quiet }]}>
             <Label size="small" tone="quiet">

@@ -8,9 +8,9 @@ import { selectPanel } from '../../../redux/boardsSlice';
 import { useAppSelector } from '../../../redux/hooks';
 import { TextWarnings } from '../Canvas/TextWarnings';
 import { ColourPicker } from '../Kit/ColourPicker';
-import { Notice } from '../Kit/Notice';
 import { ToggleRow } from '../Kit/Toggle';
 
+import { CutOffWarning } from './CutOffWarning';
 import { DraftPreview } from './DraftPreview';
 import { MessageText } from './MessageText';
 import { useMessageCheck } from './useMessageCheck';
@@ -33,30 +33,14 @@ function Outcome({ kind, message, onChange, seconds, onSeconds }: Omit<MessageFi
     return (
         <>
             <DraftPreview message={message} testID={`${kind}-preview`} />
-            {!check.fits && (
-                <Notice
-                    icon="warning-amber"
-                    text="Too long for the board: the end is cut off"
-                    testID={`${kind}-too-long`}
-                    action={{
-                        label: 'Scroll it',
-                        testID: `${kind}-fix-scroll`,
-                        onPress: () => onChange({ ...message, scroll: true }),
-                    }}
-                />
-            )}
-            {seconds !== null && seconds < passSeconds && (
-                <Notice
-                    icon="warning-amber"
-                    text={`It needs ${passSeconds} s to scroll by, and has ${seconds} s`}
-                    testID={`${kind}-too-short`}
-                    action={{
-                        label: `Use ${passSeconds} s`,
-                        testID: `${kind}-fix-time`,
-                        onPress: () => onSeconds(passSeconds),
-                    }}
-                />
-            )}
+            <CutOffWarning
+                kind={kind}
+                fits={check.fits}
+                passSeconds={passSeconds}
+                seconds={seconds}
+                onScroll={() => onChange({ ...message, scroll: true })}
+                onSeconds={onSeconds}
+            />
             <TextWarnings check={{ ...check, fits: true, fitsAtSize: true }} />
         </>
     );
@@ -69,7 +53,12 @@ export function MessageFields({ children, ...props }: MessageFieldsProps): React
     const canShow = message.text.trim() !== '' && boardTextSchema.safeParse(message.text).success;
     return (
         <>
-            <MessageText kind={kind} text={message.text} error={error} onChange={(text) => onChange({ ...message, text })} />
+            <MessageText
+                kind={kind}
+                text={message.text}
+                error={error}
+                onChange={(text) => onChange({ ...message, text })}
+            />
             {canShow && <Outcome {...props} />}
             {children}
             <ToggleRow

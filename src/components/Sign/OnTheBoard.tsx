@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
+import { excerptOf } from '../../../core/model/signs';
 import type { Wish } from '../../../core/protocol/commands';
 import { selectPendingWishes, wish, withdrawWish } from '../../../redux/boardActions';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
@@ -19,14 +20,20 @@ import { usePictureRoom } from '../Panel/SlideView';
 import { TimeLeft } from './TimeLeft';
 
 const PICTURE_HEIGHT = 120;
-const SCENES = { blank: 'Nothing', scores: 'The scores', ad: 'An ad break', message: 'A message', program: 'A program' };
+const SCENES = {
+    blank: 'Nothing',
+    scores: 'The scores',
+    ad: 'An ad break',
+    message: 'A message',
+    program: 'A program',
+};
 
 function selectScene(state: RootState) {
     const { status, phase } = state.link;
     const isHeard = phase === 'connected';
     return {
         caption: isHeard || !status ? 'On the board now' : 'Last seen on the board',
-        title: status ? ((status.top === 'program' && status.program?.name) || SCENES[status.top]) : 'Not known',
+        title: status ? (status.top === 'program' && status.program?.name) || SCENES[status.top] : 'Not known',
         endsAt: isHeard ? status?.overlay?.endsAt : undefined,
         isMessage: status?.top === 'message',
         isDark: isHeard && status?.power === false,
@@ -35,7 +42,7 @@ function selectScene(state: RootState) {
 }
 
 function waitingWords(waiting: Wish): string | null {
-    if (waiting.type === 'message') return `Waiting to send: ${waiting.message.text.replace(/\s+/g, ' ').slice(0, 60)}`;
+    if (waiting.type === 'message') return `Waiting to send: ${excerptOf(waiting.message.text)}`;
     return waiting.type === 'clean' ? 'Waiting to clear the board' : null;
 }
 
@@ -47,7 +54,9 @@ function Waiting(): ReactNode {
     return pending.map((each) => {
         const text = waitingWords(each);
         const cancel = { label: 'Cancel', testID: 'message-cancel', onPress: () => dispatch(withdrawWish(each.id)) };
-        return text && <Notice key={each.id} calm icon="schedule" text={text} testID="message-waiting" action={cancel} />;
+        return (
+            text && <Notice key={each.id} calm icon="schedule" text={text} testID="message-waiting" action={cancel} />
+        );
     });
 }
 
@@ -56,7 +65,11 @@ export function OnTheBoard(): ReactNode {
     const dispatch = useAppDispatch();
     const room = usePictureRoom(PICTURE_HEIGHT);
     const { caption, title, endsAt, isMessage, isDark, isBusy } = useAppSelector(selectScene, shallowEqual);
-    const turnOn = { label: 'Turn on', testID: 'sign-turn-on', onPress: () => dispatch(wish({ type: 'power', on: true })) };
+    const turnOn = {
+        label: 'Turn on',
+        testID: 'sign-turn-on',
+        onPress: () => dispatch(wish({ type: 'power', on: true })),
+    };
     return (
         <View style={styles.block}>
             <Line style={styles.line}>
@@ -68,7 +81,13 @@ export function OnTheBoard(): ReactNode {
                         {caption}
                     </Label>
                     <Label size="strong" numberOfLines={2} testID="sign-showing" style={DIGITS}>
-                        {endsAt === undefined ? title : <>{title} · <TimeLeft endsAt={endsAt} /></>}
+                        {endsAt === undefined ? (
+                            title
+                        ) : (
+                            <>
+                                {title} · <TimeLeft endsAt={endsAt} />
+                            </>
+                        )}
                     </Label>
                     {isMessage && (
                         <Button

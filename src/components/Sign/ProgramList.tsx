@@ -24,20 +24,40 @@ export function ProgramList(): ReactNode {
     const isBusy = useAppSelector(selectIsBusy);
     const isRefused = useAppSelector((state) => state.link.refusal !== null);
     const [sentId, setSentId] = useState<string>();
+    const runId = useAppSelector((state) => state.link.status?.program?.runId);
+    const [seenRunId, setSeenRunId] = useState(runId);
+    // Once a run has begun or ended, a refusal is about something else.
+    if (runId !== seenRunId) {
+        setSeenRunId(runId);
+        setSentId(undefined);
+    }
     const add = (): void => {
         if (hasRoom(programs.length, LIMITS.programs, 'programs')) routes.navigate('ProgramEditor');
     };
     return (
-        <Card rows title="Programs" note={isBusy ? 'Another phone has control. Take over to start or stop one.' : undefined}>
+        <Card
+            rows
+            title="Programs"
+            note={isBusy ? 'Another phone has control. Take over to start or stop one.' : undefined}
+        >
             {unknownRun !== null && <UnknownRunRow name={unknownRun} />}
             {programs.map((program) => (
-                <ProgramRow key={program.id} program={program} hasFailed={isRefused && program.id === sentId} onSent={setSentId} />
+                <ProgramRow
+                    key={program.id}
+                    program={program}
+                    hasFailed={isRefused && program.id === sentId}
+                    onSent={setSentId}
+                />
             ))}
             <Row
                 lead="add-circle"
                 tone="accent"
                 title="New program"
-                detail={programs.length === 0 ? 'Welcomes, notices and sponsors that the board shows in turn, with no phone needed' : undefined}
+                detail={
+                    programs.length === 0
+                        ? 'Welcomes, notices and sponsors that the board shows in turn, with no phone needed'
+                        : undefined
+                }
                 testID="program-new"
                 onPress={add}
             />

@@ -85,12 +85,30 @@ export const ProgramRow = memo(function ProgramRow({ program, hasFailed, onSent 
     const state = (): ReactNode => {
         if (startId) {
             const words = canCommand ? 'Sending to the board…' : 'Waiting to start: the board is offline';
-            return <StateLine icon="schedule" tone="caution">{words}</StateLine>;
+            return (
+                <StateLine icon="schedule" tone="caution">
+                    {words}
+                </StateLine>
+            );
         }
         if (isRunning) return <RunState />;
-        if (problem) return <StateLine icon="info-outline" tone="caution">{problem}</StateLine>;
-        if (hasFailed) return <StateLine icon="error-outline" tone="danger">Did not start. The board is unchanged.</StateLine>;
-        return <StateLine icon="pause-circle-outline" tone="quiet">Idle</StateLine>;
+        if (problem)
+            return (
+                <StateLine icon="info-outline" tone="caution">
+                    {problem}
+                </StateLine>
+            );
+        if (hasFailed)
+            return (
+                <StateLine icon="error-outline" tone="danger">
+                    Did not start. The board is unchanged.
+                </StateLine>
+            );
+        return (
+            <StateLine icon="pause-circle-outline" tone="quiet">
+                Idle
+            </StateLine>
+        );
     };
     const button = (): ReactNode => {
         if (startId) return <CancelButton wishId={startId} />;
@@ -112,14 +130,27 @@ export const ProgramRow = memo(function ProgramRow({ program, hasFailed, onSent 
     const length = runMinutes === null ? 'runs until stopped' : `runs for ${lengthInWords(runMinutes * 60)}`;
     const open = (): void => routes.navigate('ProgramEditor', { id });
     return (
-        <Frame heading={<Row title={name} detail={`${pageCount(pages.length)} · ${length}`} testID="program-open" onPress={open} />}>
+        <Frame
+            heading={
+                <Row
+                    title={name}
+                    detail={`${pageCount(pages.length)} · ${length}`}
+                    testID="program-open"
+                    onPress={open}
+                />
+            }
+        >
             {state()}
             {isOutdated && !startId && (
                 <Notice
                     icon="sync"
                     text={hasFailed ? 'The update failed' : 'The board still shows the earlier version'}
                     testID="program-outdated"
-                    action={canCommand && !problem ? { label: 'Update', testID: 'program-update', onPress: update } : undefined}
+                    action={
+                        canCommand && !problem
+                            ? { label: 'Update', testID: 'program-update', onPress: update }
+                            : undefined
+                    }
                 />
             )}
             <Line>

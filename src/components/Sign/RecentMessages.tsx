@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Message } from '../../../core/model/program';
+import { excerptOf } from '../../../core/model/signs';
 import { useAppSelector } from '../../../redux/hooks';
 import { selectRecentMessages } from '../../../redux/signSlice';
 import { SPACE } from '../../theme';
@@ -28,7 +29,7 @@ export function RecentMessages({ typed, onChoose }: { typed: string; onChoose(me
                 {recent.map((message) => (
                     <Chip
                         key={message.text}
-                        text={message.text.replace(/\s+/g, ' ')}
+                        text={excerptOf(message.text)}
                         testID="message-recent"
                         onPress={() => choose(message)}
                     />

@@ -40,14 +40,23 @@ export function RunState(): ReactNode {
     }
     return (
         <StateLine icon="play-circle" tone="go">
-            Running · page {run.page} of {run.pages} · {run.endsAt === null ? 'until stopped' : <TimeLeft endsAt={run.endsAt} />}
+            Running · page {run.page} of {run.pages} ·{' '}
+            {run.endsAt === null ? 'until stopped' : <TimeLeft endsAt={run.endsAt} />}
         </StateLine>
     );
 }
 
 export function CancelButton({ wishId }: { wishId: string }): ReactNode {
     const dispatch = useAppDispatch();
-    return <Button grow icon="close" label="Cancel" testID="program-cancel" onPress={() => dispatch(withdrawWish(wishId))} />;
+    return (
+        <Button
+            grow
+            icon="close"
+            label="Cancel"
+            testID="program-cancel"
+            onPress={() => dispatch(withdrawWish(wishId))}
+        />
+    );
 }
 
 export function StopButton({ name }: { name: string }): ReactNode {

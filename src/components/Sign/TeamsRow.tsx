@@ -28,7 +28,11 @@ function TeamsDialog({ teams, onClose }: { teams: TeamNames; onClose(): void }):
     };
     const save = handleSubmit(choose);
     return (
-        <Dialog title="Today’s teams" action={{ label: 'Save', testID: 'sign-teams-save', onPress: save }} onClose={onClose}>
+        <Dialog
+            title="Today’s teams"
+            action={{ label: 'Save', testID: 'sign-teams-save', onPress: save }}
+            onClose={onClose}
+        >
             <Label size="note" tone="quiet">
                 For messages and programs only, up to {LIMITS.teamName} characters each. No game is changed.
             </Label>

@@ -13,6 +13,9 @@ export function useMessageCheck({ text, colour, scroll }: Message): TextCheck & 
     const teams = useAppSelector(selectSignTeams);
     return useMemo(() => {
         const filled = atItsWidest({ text, colour, scroll }, teams);
-        return { ...checkMessage(filled, panel), passSeconds: scroll ? Math.ceil(scrollPassMs(filled, panel) / 1000) : 0 };
+        return {
+            ...checkMessage(filled, panel),
+            passSeconds: scroll ? Math.ceil(scrollPassMs(filled, panel) / 1000) : 0,
+        };
     }, [text, colour, scroll, teams, panel]);
 }

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Ad } from '../../../core/model/ad';
+import { selectAds } from '../../../redux/adsSlice';
+import { useAppSelector } from '../../../redux/hooks';
+import { useRoutes } from '../../routes';
+import { SPACE } from '../../theme';
+import { AdThumbnail } from '../Ads/AdThumbnail';
+import { Dialog } from '../Kit/Dialog';
+import { Label } from '../Kit/Label';
+import { Row } from '../Kit/Row';
+
+/** Later ads go by their names alone, so that a long list opens at once. */
+const PICTURED_ADS = 20;
+
+interface AdPickerProps {
+    /** How many more pages the program can hold. */
+    room: number;
+    onPick(ads: Ad[]): void;
+    onClose(): void;
+}
+
+export function AdPicker({ room, onPick, onClose }: AdPickerProps): ReactNode {
+    const ads = useAppSelector(selectAds);
+    const routes = useRoutes();
+    const makeOne = (): void => {
+        onClose();
+        routes.navigate('AdEditor');
+    };
+    if (ads.length === 0) {
+        return (
+            <Dialog
+                title="No ads yet"
+                action={{ label: 'Make an ad', testID: 'page-new-ad', onPress: makeOne }}
+                onClose={onClose}
+            >
+                <Label>Make a sponsor’s ad first, then add it here. This program stays as it is meanwhile.</Label>
+            </Dialog>
+        );
+    }
+    const all = { label: `Add all ${ads.length}`, testID: 'page-all-ads', onPress: () => onPick(ads) };
+    return (
+        <Dialog
+            title="Add an ad"
+            action={ads.length > 1 && ads.length <= room ? all : undefined}
+            cancelLabel="Cancel"
+            onClose={onClose}
+        >
+            <View style={styles.rows}>
+                {ads.map((ad, index) => (
+                    <Row
+                        key={ad.id}
+                        lead={index < PICTURED_ADS ? <AdThumbnail ad={ad} width={72} /> : 'storefront'}
+                        title={ad.name}
+                        testID="page-ad"
+                        onPress={() => onPick([ad])}
+                    />
+                ))}
+            </View>
+        </Dialog>
+    );
+}
+
+const styles = StyleSheet.create({ rows: { marginHorizontal: -SPACE.lg } });

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import * as z from 'zod';
+
+import { typedNumber } from '../../../core/model/fields';
+import { type Named, uniqueNameSchema } from '../../../core/model/names';
+import { type Program, runMinutesSchema } from '../../../core/model/program';
+import { lengthInWords } from '../../../core/model/signs';
+import { Card } from '../Kit/Card';
+import { FormField, NUMERIC } from '../Kit/TextField';
+
+type Typed = Record<'name' | 'runMinutes', string>;
+type Checked = Pick<Program, 'name' | 'runMinutes'>;
+
+/** Left empty, a program runs until it is stopped. */
+const typedMinutes = z
+    .string()
+    .transform((typed) => typed.trim() || null)
+    .pipe(typedNumber(runMinutesSchema).nullable());
+
+export const programFieldsSchema = (programs: readonly Named[], id: string): z.ZodType<Checked, Typed> =>
+    z.object({ name: uniqueNameSchema(programs, id), runMinutes: typedMinutes });
+
+export function ProgramFields({ control }: { control: Control<Typed, unknown, Checked> }): ReactNode {
+    const minutes = typedMinutes.safeParse(useWatch({ control, name: 'runMinutes' })).data;
+    return (
+        <Card>
+            <FormField
+                control={control}
+                name="name"
+                label="Name"
+                placeholder="Saturday welcome"
+                testID="program-name"
+            />
+            <FormField
+                control={control}
+                name="runMinutes"
+                label="Run length in minutes"
+                placeholder="Until stopped"
+                hint={
+                    minutes
+                        ? `It ends by itself after ${lengthInWords(minutes * 60)}.`
+                        : 'Leave it empty to run until stopped.'
+                }
+                {...NUMERIC}
+                testID="program-minutes"
+            />
+        </Card>
+    );
+}
