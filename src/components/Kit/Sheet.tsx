@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE, useTheme } from '../../theme';
 
+import { FocusScroll } from './FocusScroll';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
 import { Line } from './Line';
@@ -18,14 +19,25 @@ const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
     <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
 );
 
+/** The library moves a sheet for the keyboard only with its own text input, so a docked one simply follows its parent. */
+const DOCKED = {
+    snapPoints: ['100%'],
+    enableDynamicSizing: false,
+    enableContentPanningGesture: false,
+    enableOverDrag: false,
+    backdropComponent: undefined,
+};
+
 interface SheetProps {
     title: string;
+    /** Fills its parent and dims nothing. It may hold text fields, if that parent keeps clear of the keyboard. */
+    docked?: boolean;
     onClose(): void;
     children: ReactNode;
 }
 
 /** Rises over its parent while it is mounted, as high as its content needs. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, docked, onClose, children }: SheetProps): ReactNode {
     const theme = useTheme();
     const { bottom } = useSafeAreaInsets();
     useEffect(() => {
@@ -36,16 +48,21 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
         });
         return () => back.remove();
     }, [onClose]);
+    const Scroll = docked ? FocusScroll : BottomSheetScrollView;
     return (
         <BottomSheet
             enablePanDownToClose
             accessible={false}
             backdropComponent={Backdrop}
-            backgroundStyle={{ backgroundColor: theme.dark ? theme.card : theme.ground, borderRadius: RADIUS.tile }}
+            backgroundStyle={{
+                backgroundColor: theme.dark || docked ? theme.card : theme.ground,
+                borderRadius: RADIUS.tile,
+            }}
             handleIndicatorStyle={{ backgroundColor: theme.quiet }}
             onClose={onClose}
+            {...(docked && DOCKED)}
         >
-            <BottomSheetScrollView
+            <Scroll
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[COLUMN_STYLE, { gap: SPACE.md, paddingBottom: bottom + SPACE.lg }]}
             >
@@ -56,7 +73,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
                     <IconButton icon="close" label="Close" testID="sheet-close" onPress={onClose} />
                 </Line>
                 {children}
-            </BottomSheetScrollView>
+            </Scroll>
         </BottomSheet>
     );
 }
