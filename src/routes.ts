@@ -15,7 +15,7 @@ export type Routes = {
     Sign: undefined;
     ProgramEditor: { id?: string } | undefined;
     Layouts: undefined;
-    LayoutEditor: { id?: string; sportKey?: string } | undefined;
+    LayoutEditor: { id?: string } | undefined;
     Controls: undefined;
     Settings: undefined;
 };

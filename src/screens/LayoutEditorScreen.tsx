@@ -1,7 +1,41 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { presetLayout } from '../../core/draw/preset';
+import type { Layout } from '../../core/model/layout';
+import { freeName } from '../../core/model/names';
+import type { SportKey } from '../../core/model/sport';
+import { newId } from '../../platform/ids';
+import { selectActiveBoardId, selectPanel } from '../../redux/boardsSlice';
+import { useAppStore } from '../../redux/hooks';
+import { selectLayouts, selectLayoutsById } from '../../redux/layoutsSlice';
+import { selectSetup } from '../../redux/settingsSlice';
+import type { RootState } from '../../redux/state';
+import { SportGrid } from '../components/Games/SportGrid';
+import { Label } from '../components/Kit/Label';
 import { Screen } from '../components/Kit/Screen';
+import { LayoutEditor } from '../components/Layouts/LayoutEditor';
+import type { ScreenProps } from '../routes';
 
-export function LayoutEditorScreen(): ReactNode {
-    return <Screen>{null}</Screen>;
+function newLayout(state: RootState, sportKey: SportKey): Layout {
+    const preset = presetLayout({ sportKey, format: selectSetup(state, sportKey).format }, selectPanel(state));
+    return {
+        ...preset,
+        id: newId(),
+        name: freeName(`My ${preset.name} layout`, selectLayouts(state)),
+        boardId: selectActiveBoardId(state) ?? preset.boardId,
+    };
+}
+
+/** A new layout starts with the choice of its sport. */
+export function LayoutEditorScreen({ route }: ScreenProps<'LayoutEditor'>): ReactNode {
+    const { getState } = useAppStore();
+    const [first, setFirst] = useState<Layout | undefined>(() => selectLayoutsById(getState())[route.params?.id ?? '']);
+    return first ? (
+        <LayoutEditor first={first} />
+    ) : (
+        <Screen>
+            <Label tone="quiet">Which sport is it for? You start from that sport’s own layout.</Label>
+            <SportGrid onPick={(sportKey) => setFirst(newLayout(getState(), sportKey))} />
+        </Screen>
+    );
 }

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import type { Element } from '../../../core/model/element';
+import type { SportKey } from '../../../core/model/sport';
+import { ElementFields } from '../Canvas/ElementFields';
+import { KIND_NAMES } from '../Canvas/elementNames';
+import { useLogoPicker } from '../Canvas/useLogoPicker';
+import { Button } from '../Kit/Button';
+import { Notice } from '../Kit/Notice';
+import { Sheet } from '../Kit/Sheet';
+
+import { whyEmpty } from './layoutRules';
+
+interface ElementSheetProps {
+    element: Element;
+    sportKey: SportKey;
+    onChange(element: Element): void;
+    onRemove(): void;
+    onClose(): void;
+}
+
+function LogoButton({ element, onChange }: Pick<ElementSheetProps, 'element' | 'onChange'>): ReactNode {
+    const picker = useLogoPicker();
+    const { threshold: _forOldLogo, ...kept } = element;
+    return (
+        <>
+            <Button
+                kind={element.imageUri ? 'plain' : 'primary'}
+                icon="add-photo-alternate"
+                label={element.imageUri ? 'Change the logo' : 'Choose a logo'}
+                busy={picker.isBusy}
+                disabled={picker.isDenied}
+                testID="element-logo-pick"
+                onPress={() => picker.pick((imageUri) => onChange({ ...kept, imageUri }))}
+            />
+            {picker.view}
+        </>
+    );
+}
+
+export function ElementSheet({ element, sportKey, onChange, onRemove, onClose }: ElementSheetProps): ReactNode {
+    const note = whyEmpty(element.kind, sportKey);
+    return (
+        <Sheet docked title={KIND_NAMES[element.kind]} onClose={onClose}>
+            {note !== null && <Notice calm icon="info-outline" text={note} />}
+            {element.kind === 'logo' && <LogoButton element={element} onChange={onChange} />}
+            <ElementFields element={element} onChange={onChange} />
+            <Button kind="danger" icon="delete-outline" label="Remove" testID="element-remove" onPress={onRemove} />
+        </Sheet>
+    );
+}

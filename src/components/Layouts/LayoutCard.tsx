@@ -1,0 +1,80 @@
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Layout } from '../../../core/model/layout';
+import { LIMITS } from '../../../core/model/limits';
+import { freeName } from '../../../core/model/names';
+import { SPORTS } from '../../../core/model/sport';
+import { newId } from '../../../platform/ids';
+import { useAppStore } from '../../../redux/hooks';
+import { layoutDeleted, layoutSaved, selectLayouts } from '../../../redux/layoutsSlice';
+import { useRoutes } from '../../routes';
+import { SPACE } from '../../theme';
+import { Button } from '../Kit/Button';
+import { Card } from '../Kit/Card';
+import { Line } from '../Kit/Line';
+import { hasRoom, RecordActions } from '../Kit/RecordActions';
+import { Words } from '../Kit/Row';
+import { Tap } from '../Kit/Tap';
+import { SlideView, usePictureRoom } from '../Panel/SlideView';
+
+import { sampleSlide } from './layoutRules';
+
+const PICTURE_HEIGHT = 160;
+
+interface LayoutCardProps {
+    layout: Layout;
+    sendingId: string | undefined;
+    onUpload(layout: Layout): void;
+}
+
+export function LayoutCard({ layout, sendingId, onUpload }: LayoutCardProps): ReactNode {
+    const { dispatch, getState } = useAppStore();
+    const routes = useRoutes();
+    const { id, name, sportKey, widthPx, heightPx, adIds } = layout;
+    const slide = useMemo(() => sampleSlide(layout), [layout]);
+    const edit = (): void => routes.navigate('LayoutEditor', { id });
+    const duplicate = (): void => {
+        const layouts = selectLayouts(getState());
+        if (!hasRoom(layouts.length, LIMITS.layouts, 'layouts')) return;
+        dispatch(layoutSaved({ ...layout, id: newId(), name: freeName(name, layouts), updatedAt: Date.now() }));
+    };
+    const consequence = (): string | null =>
+        getState().play.game?.layoutId === id ? 'The game in play goes back to its sport’s own layout.' : null;
+    const ads = `${adIds.length || 'no'} ${adIds.length === 1 ? 'ad' : 'ads'}`;
+    return (
+        <Card>
+            <Tap label={`Edit ${name}`} testID="layout-row" style={styles.body} onPress={edit}>
+                <SlideView slide={slide} style={usePictureRoom(PICTURE_HEIGHT)} />
+                <Line>
+                    <Words title={name} detail={`${SPORTS[sportKey].name} · ${widthPx}×${heightPx} · ${ads}`} />
+                </Line>
+            </Tap>
+            <Line style={styles.actions}>
+                <Button
+                    grow
+                    kind="primary"
+                    label="Upload"
+                    aria-label={`Upload ${name}`}
+                    busy={sendingId === id}
+                    disabled={sendingId !== undefined}
+                    testID="layout-row-upload"
+                    onPress={() => onUpload(layout)}
+                />
+                <Button grow label="Edit" aria-label={`Edit ${name}`} onPress={edit} />
+                <RecordActions
+                    kind="layout"
+                    name={name}
+                    consequence={consequence}
+                    onDuplicate={duplicate}
+                    onDelete={() => dispatch(layoutDeleted(id))}
+                />
+            </Line>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    body: { alignItems: 'stretch', gap: SPACE.md },
+    actions: { gap: SPACE.xs, marginRight: -SPACE.sm },
+});

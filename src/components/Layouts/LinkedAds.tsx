@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Ad } from '../../../core/model/ad';
+import { selectAds } from '../../../redux/adsSlice';
+import { useAppSelector } from '../../../redux/hooks';
+import { useRoutes } from '../../routes';
+import { AdThumbnail } from '../Ads/AdThumbnail';
+import { Card } from '../Kit/Card';
+import { IconButton } from '../Kit/IconButton';
+import { Label } from '../Kit/Label';
+import { ReorderList } from '../Kit/ReorderList';
+import { Row } from '../Kit/Row';
+
+const THUMBNAIL_WIDTH = 72;
+
+interface LinkedAdsProps {
+    adIds: string[];
+    onChange(adIds: string[]): void;
+    /** Scrolls with the list, above it. */
+    header: ReactNode;
+}
+
+/** A layout's ads in the order that they play, and below them the ads that could be linked. */
+export function LinkedAds({ adIds, onChange, header }: LinkedAdsProps): ReactNode {
+    const routes = useRoutes();
+    const ads = useAppSelector(selectAds);
+    const linked = adIds.flatMap((id) => ads.find((ad) => ad.id === id) ?? []);
+    const seconds = linked.reduce((sum, { durationSec }) => sum + durationSec, 0);
+    const rowOf = (ad: Ad) => ({
+        lead: <AdThumbnail ad={ad} width={THUMBNAIL_WIDTH} />,
+        title: ad.name,
+        detail: `${ad.durationSec} s`,
+    });
+    const heading = (
+        <View>
+            <Label size="heading" role="heading">
+                Sponsor ads
+            </Label>
+            <Label size="note" tone="quiet">
+                {linked.length > 0
+                    ? `Play ads shows these in order, for ${seconds} s in all.`
+                    : 'None linked. Link the ads that Play ads is to show.'}
+            </Label>
+        </View>
+    );
+    const unlinked = (
+        <Card rows title={linked.length > 0 ? 'Not linked' : undefined}>
+            {ads
+                .filter(({ id }) => !adIds.includes(id))
+                .map((ad) => (
+                    <Row key={ad.id} {...rowOf(ad)} onPress={() => onChange([...adIds, ad.id])}>
+                        <IconButton
+                            icon="add-circle"
+                            label={`Link ${ad.name}`}
+                            testID="ad-link"
+                            onPress={() => onChange([...adIds, ad.id])}
+                        />
+                    </Row>
+                ))}
+            <Row lead="add" tone="accent" title="Make a new ad" onPress={() => routes.navigate('AdEditor')} />
+        </Card>
+    );
+    return (
+        <ReorderList
+            kind="linked"
+            items={linked}
+            keyOf={({ id }) => id}
+            nameOf={({ name }) => name}
+            renderItem={(ad) => <Row {...rowOf(ad)} />}
+            renderActions={(ad) => (
+                <IconButton
+                    icon="remove-circle-outline"
+                    tone="danger"
+                    label={`Unlink ${ad.name}`}
+                    testID="ad-unlink"
+                    onPress={() => onChange(adIds.filter((id) => id !== ad.id))}
+                />
+            )}
+            onReorder={(ordered) => onChange(ordered.map(({ id }) => id))}
+            header={
+                <>
+                    {header}
+                    {heading}
+                </>
+            }
+            footer={unlinked}
+        />
+    );
+}

@@ -1,0 +1,71 @@
+import { WHITE } from '../../../core/draw/colour';
+import { sampleGame } from '../../../core/draw/presets/samples';
+import { overlaps, snapInside } from '../../../core/model/box';
+import { type Box, type Element, type ElementKind, elementSchema, FIT } from '../../../core/model/element';
+import type { Size } from '../../../core/model/fields';
+import type { Game } from '../../../core/model/game';
+import type { Layout } from '../../../core/model/layout';
+import { readout } from '../../../core/model/readout';
+import type { Slide } from '../../../core/model/slide';
+import { type SportKey, SPORTS } from '../../../core/model/sport';
+import { KIND_NAMES } from '../Canvas/elementNames';
+
+/** A game in full swing, with a value for every element that its sport can fill. */
+function fullGame(sportKey: SportKey): Game {
+    const game = sampleGame(sportKey, 'play');
+    const shootout = SPORTS[sportKey].sideCount === 'shootout';
+    return {
+        ...game,
+        format: { ...game.format, clockOnBoard: true },
+        ...(shootout && { homeTally: { shootout: 4 }, awayTally: { shootout: 3 } }),
+    };
+}
+
+export const sampleSlide = (layout: Layout): Slide => ({ kind: 'scores', game: fullGame(layout.sportKey), layout });
+
+/** Why an element is empty in ordinary play of this sport, if it is. */
+export function whyEmpty(kind: ElementKind, sportKey: SportKey): string | null {
+    if (kind === 'text' || kind === 'logo') return null;
+    const isEmptyIn = (game: Game): boolean => readout(game, 0)[kind].text === '';
+    if (!isEmptyIn(sampleGame(sportKey, 'play'))) return null;
+    if (isEmptyIn(fullGame(sportKey))) return `${SPORTS[sportKey].name} has nothing to show here.`;
+    return kind === 'timer'
+        ? 'This shows in breaks, or if the game’s format puts the clock on the board.'
+        : 'This shows only in a shoot-out.';
+}
+
+/** Names a pair that overlaps, one of them `firstId` if it can be. */
+export function overlapWarning(elements: readonly Element[], firstId: string | null): string | null {
+    const candidates = [...elements.filter(({ id }) => id === firstId), ...elements];
+    for (const one of candidates) {
+        const other = elements.find((element) => element !== one && overlaps(one, element));
+        if (other) return `${KIND_NAMES[one.kind]} overlaps ${KIND_NAMES[other.kind]}. You can still save.`;
+    }
+    return null;
+}
+
+/** The first element that cannot be saved, and what to do about it. */
+export function firstFault(elements: readonly Element[]): { id: string; text: string } | undefined {
+    return elements.flatMap((element) => {
+        const isBlank = element.kind === 'text' && !element.text?.trim();
+        const text = isBlank
+            ? 'Enter some text, or remove this element'
+            : elementSchema.safeParse(element).error?.issues[0]?.message;
+        return text ? { id: element.id, text } : [];
+    })[0];
+}
+
+const GRID = 8;
+
+/** In the first free place, or else in the middle of the board. */
+export function newElement(id: string, kind: ElementKind, others: readonly Element[], board: Size): Element {
+    const { widthPx, heightPx } = board;
+    const size = { w: widthPx / 4, h: Math.max(8, heightPx / (kind === 'logo' ? 4 : 6)) };
+    const at = (across: number, down: number): Box =>
+        snapInside({ ...size, x: (widthPx - size.w) * across, y: (heightPx - size.h) * down }, board);
+    const steps = Array.from({ length: GRID + 1 }, (_, step) => step / GRID);
+    const places = steps.flatMap((down) => steps.map((across) => at(across, down)));
+    const box = places.find((place) => !others.some((other) => overlaps(place, other))) ?? at(0.5, 0.5);
+    const text = kind === 'text' ? 'Text' : null;
+    return { id, kind, ...box, font: 'sans', fontSize: FIT, colour: WHITE, text, imageUri: null };
+}

@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
+import * as z from 'zod';
+
+import { fitElements } from '../../../core/draw/fit';
+import type { Element } from '../../../core/model/element';
+import { type Layout, layoutSchema } from '../../../core/model/layout';
+import { uniqueNameSchema } from '../../../core/model/names';
+import { selectAdsById } from '../../../redux/adsSlice';
+import { selectActiveBoardId, selectPanel } from '../../../redux/boardsSlice';
+import { useAppSelector, useAppStore } from '../../../redux/hooks';
+import { layoutSaved, selectLayouts } from '../../../redux/layoutsSlice';
+
+import { firstFault } from './layoutRules';
+
+interface LayoutDraft {
+    /** Its name is in the form that `control` belongs to. */
+    draft: Layout;
+    control: Control<{ name: string }>;
+    /** In the active board's pixels. */
+    elements: Element[];
+    /** From then on the layout has the active board's size. */
+    setElements(elements: Element[]): void;
+    setAdIds(adIds: string[]): void;
+    isUnsaved: boolean;
+    /** What stopped the last save, for as long as it is so. */
+    fault: string | undefined;
+    /** Resolves with the saved layout, or calls `onFault` with the element to mend, if it is an element. */
+    save(onFault: (elementId: string | null) => void): Promise<Layout | undefined>;
+}
+
+export function useLayoutDraft(first: Layout): LayoutDraft {
+    const { dispatch, getState } = useAppStore();
+    const panel = useAppSelector(selectPanel);
+    const layouts = useAppSelector(selectLayouts);
+    const [saved, setSaved] = useState(first);
+    const [draft, setDraft] = useState(first);
+    const [wasTried, setTried] = useState(false);
+    const { control, formState, handleSubmit, reset } = useForm({
+        defaultValues: { name: first.name },
+        resolver: zodResolver(z.object({ name: uniqueNameSchema(layouts, first.id) })),
+    });
+    const elements = useMemo(() => fitElements(draft.elements, draft, panel), [draft, panel]);
+    const faultNow = (): { id: string | null; text: string } | undefined => {
+        const text = layoutSchema.safeParse(draft).error?.issues[0]?.message;
+        return firstFault(draft.elements) ?? (text ? { id: null, text } : undefined);
+    };
+
+    const save: LayoutDraft['save'] = async (onFault) => {
+        let layout: Layout | undefined;
+        setTried(true);
+        await handleSubmit(
+            ({ name }) => {
+                const fault = faultNow();
+                if (fault) return onFault(fault.id);
+                const adIds = draft.adIds.filter((id) => selectAdsById(getState())[id]);
+                layout = layoutSchema.parse({ ...draft, name, adIds, updatedAt: Date.now() });
+                dispatch(layoutSaved(layout));
+                setSaved(layout);
+                setDraft(layout);
+                reset({ name });
+            },
+            () => onFault(null),
+        )();
+        return layout;
+    };
+    const setElements = (edited: Element[]): void => {
+        const boardId = selectActiveBoardId(getState()) ?? draft.boardId;
+        setDraft({ ...draft, elements: edited, boardId, widthPx: panel.widthPx, heightPx: panel.heightPx });
+    };
+    return {
+        draft,
+        control,
+        elements,
+        setElements,
+        setAdIds: (adIds) => setDraft({ ...draft, adIds }),
+        isUnsaved: formState.isDirty || draft !== saved,
+        fault: wasTried ? faultNow()?.text : undefined,
+        save,
+    };
+}

@@ -1,0 +1,41 @@
+import { type ReactNode, useState } from 'react';
+
+import type { Layout } from '../../../core/model/layout';
+import { LIMITS } from '../../../core/model/limits';
+import { uploadLayout } from '../../../redux/gameActions';
+import { useAppStore } from '../../../redux/hooks';
+import { Notice } from '../Kit/Notice';
+import { hasRoom } from '../Kit/RecordActions';
+import { UPLOAD_FAILED } from '../Link/LinkNotices';
+
+interface Uploader {
+    /** The layout must have been saved. */
+    upload(layout: Layout): Promise<void>;
+    /** The layout that is on its way. */
+    sendingId: string | undefined;
+    /** Tells of a failure. */
+    notice: ReactNode;
+}
+
+/** `onUploaded` is called once the board has the layout, and a game is running on it. */
+export function useUpload(onUploaded: () => void): Uploader {
+    const store = useAppStore();
+    const [sendingId, setSendingId] = useState<string>();
+    const [failure, setFailure] = useState<string>();
+    const upload = async (layout: Layout): Promise<void> => {
+        if (!hasRoom(store.getState().shelf.plays.length, LIMITS.games, 'games')) return;
+        setFailure(undefined);
+        setSendingId(layout.id);
+        try {
+            await store.dispatch(uploadLayout(layout));
+            onUploaded();
+        } catch (error) {
+            setFailure((error as Error).message);
+        }
+        setSendingId(undefined);
+    };
+    const notice = failure !== undefined && (
+        <Notice icon="sync-problem" testID="upload-failed" text={`${UPLOAD_FAILED}. ${failure}`} />
+    );
+    return { upload, sendingId, notice };
+}
