@@ -9,6 +9,7 @@ import { onNetworkChange, preferWifi, servingAddress, wifiSubnet } from '../plat
 import { claimStorage } from '../platform/tab';
 import { correctTime, now, watchTime } from '../platform/time';
 
+import { tidyLogos } from './logoFiles';
 import { timeCorrected } from './settingsSlice';
 import type { Device } from './state';
 import { openStore, type OpenStore } from './store';
@@ -40,6 +41,7 @@ export async function openOnThisDevice(fresh: readonly SliceName[], onOtherTab: 
         () => appState.remove(),
         watchTime(store.getState().settings.timeCorrectionMs, (ms) => store.dispatch(timeCorrected(ms))),
         onNetworkChange(() => sync.wake()),
+        tidyLogos(opened),
         claimStorage(() => void close().then(onOtherTab)),
     ];
     const close = (): Promise<void> => {

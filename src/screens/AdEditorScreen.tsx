@@ -1,7 +1,104 @@
-import type { ReactNode } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import * as z from 'zod';
 
+import { type Design, designSchema, finished, newDesign, withBlock, withSpareText } from '../../core/ads/design';
+import { adSchema } from '../../core/model/ad';
+import { logoIdsOf } from '../../core/model/element';
+import { typedNumber } from '../../core/model/fields';
+import { uniqueNameSchema } from '../../core/model/names';
+import { newId } from '../../platform/ids';
+import { adSaved, selectAds, selectAdsById } from '../../redux/adsSlice';
+import { selectPanel } from '../../redux/boardsSlice';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { AdPreview } from '../components/Ads/AdPreview';
+import { DesignFields } from '../components/Ads/DesignFields';
+import { Button } from '../components/Kit/Button';
+import { Card } from '../components/Kit/Card';
+import { Line } from '../components/Kit/Line';
+import { Notice } from '../components/Kit/Notice';
 import { Screen } from '../components/Kit/Screen';
+import { FormField, NUMERIC } from '../components/Kit/TextField';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useLogos } from '../hooks/useLogos';
+import type { ScreenProps } from '../routes';
 
-export function AdEditorScreen(): ReactNode {
-    return <Screen>{null}</Screen>;
+const STANDARD_SECONDS = 10;
+
+export function AdEditorScreen({ route }: ScreenProps<'AdEditor'>): ReactNode {
+    const dispatch = useAppDispatch();
+    const panel = useAppSelector(selectPanel);
+    const ads = useAppSelector(selectAds);
+    const [id] = useState(() => route.params?.id ?? newId());
+    const saved = useAppSelector((state) => selectAdsById(state)[id]);
+    const [defaultValues] = useState(() => ({
+        name: saved?.name ?? '',
+        durationSec: String(saved?.durationSec ?? STANDARD_SECONDS),
+        design: saved ? withSpareText(designSchema.parse(saved), newId()) : newDesign(panel, newId()),
+    }));
+    const { control, handleSubmit, getValues, setValue, formState } = useForm({
+        defaultValues,
+        resolver: zodResolver(
+            z.object({
+                name: uniqueNameSchema(ads, id),
+                durationSec: typedNumber(adSchema.shape.durationSec),
+                design: designSchema,
+            }),
+        ),
+    });
+    const [name, design] = useWatch({ control, name: ['name', 'design'] });
+    const logos = useLogos(logoIdsOf(design.blocks));
+    const [selectedId, select] = useState<string | null>(null);
+    const leave = useLeaveGuard(formState.isDirty);
+
+    const edit = (step: (latest: Design) => Design): void =>
+        setValue('design', step(getValues('design')), { shouldDirty: true, shouldValidate: formState.isSubmitted });
+    const save = handleSubmit(({ design, ...fields }) => {
+        dispatch(adSaved({ id, inRotation: saved?.inRotation ?? true, ...fields, ...finished(design, fields.name) }));
+        leave();
+    });
+    const shared = { design, name, selectedId, onSelect: select };
+    return (
+        <Screen
+            top={
+                <AdPreview {...shared} onChange={(block) => edit((latest) => withBlock(latest, block, panel, logos))} />
+            }
+            bottom={
+                <>
+                    {formState.errors.design && (
+                        <Notice icon="error-outline" text="Not saved. Shorten the text that is marked in red." />
+                    )}
+                    <Button kind="primary" label="Save" testID="ad-save" onPress={save} />
+                </>
+            }
+        >
+            <Card>
+                <Line>
+                    <FormField
+                        grow
+                        control={control}
+                        name="name"
+                        label="Name"
+                        placeholder="The sponsor"
+                        autoCapitalize="words"
+                        testID="ad-name"
+                    />
+                    <View style={styles.seconds}>
+                        <FormField
+                            control={control}
+                            name="durationSec"
+                            label="Seconds"
+                            {...NUMERIC}
+                            testID="ad-duration"
+                        />
+                    </View>
+                </Line>
+            </Card>
+            <DesignFields {...shared} logos={logos} edit={edit} />
+        </Screen>
+    );
 }
+
+const styles = StyleSheet.create({ seconds: { width: '30%' } });

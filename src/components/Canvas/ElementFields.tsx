@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { TextInputProps } from 'react-native';
 
 import { letterBlock } from '../../../core/draw/blocks';
 import { BLACK, onPanel } from '../../../core/draw/colour';
@@ -34,7 +35,8 @@ export function WordsField({
     background = BLACK,
     onChange,
     ...input
-}: FieldsProps & { label?: string; testID?: string; placeholder?: string; onFocus?(): void }): ReactNode {
+}: FieldsProps &
+    Pick<TextInputProps, 'testID' | 'placeholder' | 'style' | 'autoFocus'> & { label?: string }): ReactNode {
     const panel = useAppSelector(selectPanel);
     const text = element.text ?? '';
     const error = boardTextSchema.safeParse(text).error?.issues[0]?.message;

@@ -1,0 +1,59 @@
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { Keyboard, useWindowDimensions } from 'react-native';
+
+import { type Design, finished, resized } from '../../../core/ads/design';
+import type { Element } from '../../../core/model/element';
+import type { Slide } from '../../../core/model/slide';
+import { selectPanel } from '../../../redux/boardsSlice';
+import { useAppSelector } from '../../../redux/hooks';
+import { SPACE } from '../../theme';
+import { Canvas } from '../Canvas/Canvas';
+import { usePictureRoom } from '../Panel/SlideView';
+
+/** The height that the keyboard leaves. */
+function useFreeHeight(): number {
+    const [keyboard, setKeyboard] = useState(0);
+    useEffect(() => {
+        const listeners = [
+            Keyboard.addListener('keyboardDidShow', ({ endCoordinates }) => setKeyboard(endCoordinates.height)),
+            Keyboard.addListener('keyboardDidHide', () => setKeyboard(0)),
+        ];
+        return () => listeners.forEach((listener) => listener.remove());
+    }, []);
+    return useWindowDimensions().height - keyboard;
+}
+
+/** With less than this, the field that is being typed in needs all the room. */
+const LEAST_HEIGHT = 280;
+
+interface AdPreviewProps {
+    design: Design;
+    name: string;
+    selectedId: string | null;
+    onSelect(id: string): void;
+    onChange(block: Element): void;
+}
+
+/** The ad as it would be saved, on a canvas. */
+export function AdPreview({ design, name, onChange, ...selection }: AdPreviewProps): ReactNode {
+    const panel = useAppSelector(selectPanel);
+    const height = useFreeHeight();
+    const room = usePictureRoom(height * 0.28);
+    const slide = useMemo(() => {
+        const ad = { ...resized(finished(design, name), panel), id: 'preview', name, durationSec: 3, inRotation: true };
+        return { kind: 'ad', ad } satisfies Slide;
+    }, [design, name, panel]);
+    if (height < LEAST_HEIGHT) return null;
+    // A text that only borrows the ad's name stays empty when it is moved.
+    const move = (block: Element): void =>
+        onChange({ ...block, text: design.blocks.find(({ id }) => id === block.id)?.text ?? null });
+    return (
+        <Canvas
+            slide={slide}
+            elements={slide.ad.blocks}
+            onChange={move}
+            style={[room, { marginVertical: SPACE.sm }]}
+            {...selection}
+        />
+    );
+}

@@ -1,0 +1,18 @@
+import { selectLayouts } from '../../../redux/layoutsSlice';
+import { selectPrograms } from '../../../redux/programsSlice';
+import type { RootState } from '../../../redux/state';
+
+/** Where an ad is in use, as a sentence for the question before it is deleted. */
+export function describeUses(state: RootState, adId: string): string | null {
+    const layouts = selectLayouts(state).filter(({ adIds }) => adIds.includes(adId));
+    const programs = selectPrograms(state).filter(({ pages }) =>
+        pages.some((page) => page.type === 'ad' && page.adId === adId),
+    );
+    const uses = [
+        ...layouts.map(({ name }) => `the layout “${name}”`),
+        ...programs.map(({ name }) => `the program “${name}”`),
+    ];
+    const last = uses.pop();
+    if (last === undefined) return null;
+    return `It is in use, and will be taken out of ${uses.length > 0 ? `${uses.join(', ')} and ` : ''}${last}.`;
+}
