@@ -1,5 +1,5 @@
 /** Games for tests, made through the real moves. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { newGame } from '../core/model/game';
 import { makeMove, undoMove } from '../core/model/play';

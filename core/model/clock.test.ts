@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { anyClockMove, anyStageMove, keeper } from '../../test/plays';
 
@@ -27,6 +27,13 @@ describe('the game timer', () => {
         expect(timerFace(down.game, down.now)).toEqual({ text: '0:00', expired: true, changesAt: Infinity });
         expect(timer(down.do('toggleClock').wait(5))).toBe('0:00');
         expect(timer(keeper('afl').do('toggleClock').wait(1865))).toBe('31:05');
+        expect(
+            timer(
+                keeper('afl')
+                    .do('toggleClock')
+                    .wait(7 * 86_400),
+            ),
+        ).toBe('999:59');
     });
 
     test('tenths show in the last minute', () => {

@@ -1,5 +1,6 @@
 import { breakAt, isRunning, shotAt, timerAt } from './clock';
 import type { ShownGame } from './game';
+import { LIMITS } from './limits';
 
 /** What a clock reads. The phone and the board both show exactly this. */
 export interface ClockFace {
@@ -37,7 +38,8 @@ export function timerFace(game: ShownGame, now: number): ClockFace {
     if (game.clockLost) return still('--:--');
     const breakLeft = breakAt(game, now);
     if (breakLeft !== null) return countdown(breakLeft, false, game.breakStartedAt !== null, now);
-    const ms = timerAt(game, now);
+    // A game that was left running for days reads the longest time there is.
+    const ms = Math.min(timerAt(game, now), LIMITS.clockMs);
     if (game.direction === 'down') {
         const face = countdown(ms, game.format.tenths, game.timerRunning, now);
         return { ...face, expired: face.expired && game.state !== 'finished' };

@@ -20,20 +20,22 @@ import { COLUMN_STYLE, Screen } from '../components/Kit/Screen';
 import type { ScreenProps } from '../routes';
 import { SPACE } from '../theme';
 
-const OVER_LIVE_GAME = {
+const OVER_OTHER_SCENE = {
     title: 'Put this game on the board?',
-    text: 'It takes the place of the live game, which waits under Resume game.',
+    text: 'It takes the place of what the board shows now. An unfinished game waits under Resume game.',
     yes: 'Open',
 };
 
 export function PastGamesScreen({ navigation }: ScreenProps<'PastGames'>): ReactNode {
     const dispatch = useAppDispatch();
     const games = useAppSelector(selectFinishedGames);
-    const hasLiveGame = useAppSelector(selectHasLiveGame);
+    const isBoardInUse = useAppSelector(
+        (state) => selectHasLiveGame(state) || ['message', 'program'].includes(state.link.status?.scene ?? ''),
+    );
     const deleteGame = useDeleteGame();
     const { bottom } = useSafeAreaInsets();
     const open = async (game: Game): Promise<void> => {
-        if (hasLiveGame && !(await confirm(OVER_LIVE_GAME))) return;
+        if (isBoardInUse && !(await confirm(OVER_OTHER_SCENE))) return;
         dispatch(resumeGame(game.id));
         navigation.replace('Scoreboard');
     };
