@@ -67,7 +67,10 @@ export class Board {
 
     setTime(epochMs: number, zone: string): void {
         this.clock.set(epochMs);
-        this.machine.state = { ...this.machine.state, zone };
+        const { state } = this.machine;
+        // A new board began its count by a system clock that may never have been set.
+        const since = state.plays.ads.length === 0 ? epochMs : state.plays.since;
+        this.machine.state = { ...state, zone, plays: { ...state.plays, since } };
         this.frames.refresh();
         void this.store.state.save();
     }

@@ -281,14 +281,12 @@ for (const viewport of [
         for (const sport of SPORT_KEYS) {
             await tap(demo, `sport-${sport}`, 'period-next');
             if (sport === 'soccer') await tap(demo, 'game-sheet', 'shootout');
-            const boxes = await demo
-                .getByRole('button')
-                .evaluateAll((buttons) =>
-                    buttons.map((button) => ({
-                        id: button.dataset.testid,
-                        ...button.getBoundingClientRect().toJSON(),
-                    })),
-                );
+            const boxes = await demo.getByRole('button').evaluateAll((buttons) =>
+                buttons.map((button) => ({
+                    id: button.dataset.testid,
+                    ...button.getBoundingClientRect().toJSON(),
+                })),
+            );
             const overlap = (a, b) =>
                 Math.min(a.right - b.left, b.right - a.left, a.bottom - b.top, b.bottom - a.top) > 0.5;
             const faulty = boxes.filter(

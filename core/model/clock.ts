@@ -3,16 +3,21 @@
  * board's is its own monotonic clock.
  */
 import type { Clocks } from './game';
+import { LIMITS } from './limits';
 
 /** When the timer or the break countdown was started, if either is running. */
 export const startedAt = (clocks: Clocks): number | null => clocks.timerStartedAt ?? clocks.breakStartedAt;
 
 const since = (start: number | null, now: number): number => (start === null ? 0 : Math.max(0, now - start));
 
-/** How long the timer has run since its start time. A down-count stops at 0, and the shot clock with it. */
+/**
+ * How long the timer has run since its start time. A down-count stops at 0, and the shot clock with it.
+ * An up-count that is left running for days stays at the longest time that a clock can read.
+ */
 function timerRanMs(clocks: Clocks, now: number): number {
     const ran = since(clocks.timerStartedAt, now);
-    return clocks.direction === 'down' ? Math.min(ran, Math.max(0, clocks.timerMs)) : ran;
+    const room = clocks.direction === 'down' ? clocks.timerMs : LIMITS.clockMs - clocks.timerMs;
+    return Math.min(ran, Math.max(0, room));
 }
 
 export const timerAt = (clocks: Clocks, now: number): number =>

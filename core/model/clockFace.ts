@@ -1,6 +1,5 @@
 import { breakAt, isRunning, shotAt, timerAt } from './clock';
 import type { ShownGame } from './game';
-import { LIMITS } from './limits';
 
 /** What a clock reads. The phone and the board both show exactly this. */
 export interface ClockFace {
@@ -38,8 +37,7 @@ export function timerFace(game: ShownGame, now: number): ClockFace {
     if (game.clockLost) return still('--:--');
     const breakLeft = breakAt(game, now);
     if (breakLeft !== null) return countdown(breakLeft, false, game.breakStartedAt !== null, now);
-    // A game that was left running for days reads the longest time there is.
-    const ms = Math.min(timerAt(game, now), LIMITS.clockMs);
+    const ms = timerAt(game, now);
     if (game.direction === 'down') {
         const face = countdown(ms, game.format.tenths, game.timerRunning, now);
         return { ...face, expired: face.expired && game.state !== 'finished' };

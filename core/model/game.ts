@@ -30,6 +30,7 @@ const standingSchema = z.object({
 export type Standing = z.infer<typeof standingSchema>;
 
 const millisecondsSchema = z.number().min(-1e12).max(1e12);
+const instantSchema = z.number().min(-1e14).max(1e14);
 
 /** The values are those at the start time; `clock.ts` gives the present ones. */
 export const clocksSchema = z.object({
@@ -37,14 +38,14 @@ export const clocksSchema = z.object({
     timerMs: millisecondsSchema,
     timerRunning: z.boolean(),
     /** The start time of the shot clock too: every change to either clock restarts both from their readings. */
-    timerStartedAt: z.number().nullable(),
+    timerStartedAt: instantSchema.nullable(),
     direction: directionSchema,
     /** Time left for the shot, whichever way it is shown. */
     shotMs: millisecondsSchema.nullable(),
     /** Whether the shot clock runs when the timer does. False while it is held. */
     shotRunning: z.boolean(),
     breakMs: millisecondsSchema.nullable(),
-    breakStartedAt: z.number().nullable(),
+    breakStartedAt: instantSchema.nullable(),
 });
 export type Clocks = z.infer<typeof clocksSchema>;
 
