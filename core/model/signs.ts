@@ -17,6 +17,9 @@ export const sameTeams = (a: TeamNames, b: TeamNames | null): boolean => a.home 
 export const namesTeams = (text: string): boolean =>
     fillIn(text, { home: '', away: '' }, null) !== fillIn(text, UNNAMED_TEAMS, null);
 
+export const pagesNameTeams = (pages: readonly Page[]): boolean =>
+    pages.some((page) => page.type === 'text' && namesTeams(page.text));
+
 const WIDEST_TIME: LocalTime = { year: 2025, month: 5, day: 28, hour: 10, minute: 0 };
 
 /** A message with about the widest time and date filled in, so that what is checked today holds on any day. */
@@ -53,8 +56,10 @@ const shownSchema = z.object({
 
 /** Equal for two versions of a program that put the same pictures on a board for the same times. */
 export function lookOf(sign: { program: Program; ads: Ad[]; teams: TeamNames }): string {
-    const hasTeams = sign.program.pages.some((page) => page.type === 'text' && namesTeams(page.text));
-    return JSON.stringify([shownSchema.parse(sign), hasTeams && [sign.teams.home, sign.teams.away]]);
+    return JSON.stringify([
+        shownSchema.parse(sign),
+        pagesNameTeams(sign.program.pages) && [sign.teams.home, sign.teams.away],
+    ]);
 }
 
 /** `45 s`, `1 min 30 s`, `2 h 5 min`. */

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import type { Ad } from '../../core/model/ad';
 import { LIMITS } from '../../core/model/limits';
 import type { Message, Page, Program } from '../../core/model/program';
-import { BLANK_MESSAGE } from '../../core/model/signs';
+import { BLANK_MESSAGE, pagesNameTeams } from '../../core/model/signs';
 import { newId } from '../../platform/ids';
 import { useAppStore } from '../../redux/hooks';
 import { programSaved, selectPrograms, selectProgramsById } from '../../redux/programsSlice';
@@ -22,6 +22,7 @@ import { PageRow } from '../components/Sign/PageRow';
 import { ProgramFields, programFieldsSchema } from '../components/Sign/ProgramFields';
 import { ProgramPreview } from '../components/Sign/ProgramPreview';
 import { StartingPoints } from '../components/Sign/StartingPoints';
+import { TeamsRow } from '../components/Sign/TeamsRow';
 import { useCanPin } from '../components/Sign/useCanPin';
 import { usePages } from '../components/Sign/usePages';
 import { useLeaveGuard } from '../hooks/useLeaveGuard';
@@ -151,6 +152,7 @@ export function ProgramEditorScreen({ route, navigation }: ScreenProps<'ProgramE
                     <>
                         {!canPin && preview}
                         <ProgramFields control={control} />
+                        {pagesNameTeams(pages) && <TeamsRow />}
                     </>
                 }
                 footer={

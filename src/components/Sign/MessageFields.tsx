@@ -4,6 +4,7 @@ import { BLACK, onPanel } from '../../../core/draw/colour';
 import { isReadable } from '../../../core/draw/textCheck';
 import { boardTextSchema } from '../../../core/model/fields';
 import type { Message } from '../../../core/model/program';
+import { namesTeams } from '../../../core/model/signs';
 import { selectPanel } from '../../../redux/boardsSlice';
 import { useAppSelector } from '../../../redux/hooks';
 import { TextWarnings } from '../Canvas/TextWarnings';
@@ -13,6 +14,7 @@ import { ToggleRow } from '../Kit/Toggle';
 import { CutOffWarning } from './CutOffWarning';
 import { DraftPreview } from './DraftPreview';
 import { MessageText } from './MessageText';
+import { UnnamedTeamsNotice } from './TeamsRow';
 import { useMessageCheck } from './useMessageCheck';
 
 interface MessageFieldsProps {
@@ -24,6 +26,7 @@ interface MessageFieldsProps {
     /** How long it shows, or `null` if it stays. */
     seconds: number | null;
     onSeconds(seconds: number): void;
+    beside?: ReactNode;
     /** The control for `seconds`. */
     children: ReactNode;
 }
@@ -41,13 +44,14 @@ function Outcome({ kind, message, onChange, seconds, onSeconds }: Omit<MessageFi
                 onScroll={() => onChange({ ...message, scroll: true })}
                 onSeconds={onSeconds}
             />
+            {namesTeams(message.text) && <UnnamedTeamsNotice isInDialog={kind === 'page'} />}
             <TextWarnings check={{ ...check, fits: true, fitsAtSize: true }} />
         </>
     );
 }
 
 /** The fields of a quick message and of a program's text page, with a preview and whatever is wrong with it. */
-export function MessageFields({ children, ...props }: MessageFieldsProps): ReactNode {
+export function MessageFields({ beside, children, ...props }: MessageFieldsProps): ReactNode {
     const { kind, message, onChange, error } = props;
     const panel = useAppSelector(selectPanel);
     const canShow = message.text.trim() !== '' && boardTextSchema.safeParse(message.text).success;
@@ -57,6 +61,7 @@ export function MessageFields({ children, ...props }: MessageFieldsProps): React
                 kind={kind}
                 text={message.text}
                 error={error}
+                beside={beside}
                 onChange={(text) => onChange({ ...message, text })}
             />
             {canShow && <Outcome {...props} />}

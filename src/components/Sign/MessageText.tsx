@@ -18,6 +18,9 @@ const FILL_IN_WORDS: Record<FillIn, [short: string, spoken: string]> = {
     date: ['Date', 'the date'],
 };
 
+const BOX_HEIGHT = 72;
+/** A text of more characters than this gets a taller box. */
+const LONG_TEXT = 60;
 /** The count of characters shows from here on. */
 const NEARLY_FULL = 0.8 * LIMITS.text;
 
@@ -26,10 +29,12 @@ interface MessageTextProps {
     onChange(text: string): void;
     error: string | undefined;
     kind: string;
+    /** A button to stand beside the box, in reach while the keyboard is open. */
+    beside?: ReactNode;
 }
 
 /** The words of a message, with buttons that put a fill-in at the caret. */
-export function MessageText({ text, onChange, error, kind }: MessageTextProps): ReactNode {
+export function MessageText({ text, onChange, error, kind, beside }: MessageTextProps): ReactNode {
     // The caret is counted from the end, where it stays put while the user types.
     const fromEnd = useRef<Selection>({ start: 0, end: 0 });
     const typed = useRef(text);
@@ -52,19 +57,23 @@ export function MessageText({ text, onChange, error, kind }: MessageTextProps): 
     const tooLong = count > LIMITS.text ? `Use at most ${LIMITS.text} characters. This has ${count}.` : undefined;
     return (
         <>
-            <TextField
-                multiline
-                label="Text"
-                placeholder="Type what the board should say"
-                value={text}
-                error={tooLong ?? error}
-                hint={count >= NEARLY_FULL ? `${count} of ${LIMITS.text} characters` : undefined}
-                testID={`${kind}-text`}
-                style={styles.input}
-                onChangeText={change}
-                onFocus={() => (typed.current = text)}
-                onSelectionChange={({ nativeEvent }) => select(nativeEvent.selection)}
-            />
+            <Line>
+                <TextField
+                    grow
+                    multiline
+                    label="Text"
+                    placeholder="What should the board say?"
+                    value={text}
+                    error={tooLong ?? error}
+                    hint={count >= NEARLY_FULL ? `${count} of ${LIMITS.text} characters` : undefined}
+                    testID={`${kind}-text`}
+                    style={[styles.input, count > LONG_TEXT && styles.tall]}
+                    onChangeText={change}
+                    onFocus={() => (typed.current = text)}
+                    onSelectionChange={({ nativeEvent }) => select(nativeEvent.selection)}
+                />
+                {beside && <View style={styles.beside}>{beside}</View>}
+            </Line>
             <View style={styles.group}>
                 <Label size="small" tone="quiet">
                     Insert a team’s name, the time or the date
@@ -87,7 +96,10 @@ export function MessageText({ text, onChange, error, kind }: MessageTextProps): 
 }
 
 const styles = StyleSheet.create({
-    input: { minHeight: 72, maxHeight: 160 },
+    input: { minHeight: BOX_HEIGHT, maxHeight: 160 },
+    // Level with the box, below its label.
+    beside: { marginTop: 20, minHeight: BOX_HEIGHT, alignSelf: 'flex-start' },
+    tall: { minHeight: 2 * BOX_HEIGHT },
     group: { gap: SPACE.xs },
     fillIn: { flexGrow: 1, paddingHorizontal: SPACE.sm },
 });

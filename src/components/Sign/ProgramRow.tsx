@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '../../../core/model/limits';
 import type { Program } from '../../../core/model/program';
-import { lengthInWords, pageCount, whyNotStart } from '../../../core/model/signs';
+import { lengthInWords, pageCount, pagesNameTeams, whyNotStart } from '../../../core/model/signs';
 import { selectAdsById } from '../../../redux/adsSlice';
 import { useAppSelector, useAppStore } from '../../../redux/hooks';
 import { selectCanCommand, selectIsBusy } from '../../../redux/linkSlice';
@@ -19,6 +19,7 @@ import { hasRoom, RecordActions } from '../Kit/RecordActions';
 import { Row } from '../Kit/Row';
 
 import { CancelButton, RunState, StateLine, StopButton } from './RunState';
+import { UnnamedTeamsNotice } from './TeamsRow';
 
 /** A program's name above, and its state and buttons below. */
 function Frame({ heading, children }: { heading: ReactNode; children: ReactNode }): ReactNode {
@@ -141,6 +142,7 @@ export const ProgramRow = memo(function ProgramRow({ program, hasFailed, onSent 
             }
         >
             {state()}
+            {!isRunning && pagesNameTeams(pages) && <UnnamedTeamsNotice />}
             {isOutdated && !startId && (
                 <Notice
                     icon="sync"

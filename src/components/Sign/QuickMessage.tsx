@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { type Message, messageSchema } from '../../../core/model/program';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../../redux/hooks';
@@ -7,29 +7,22 @@ import { selectIsBusy } from '../../../redux/linkSlice';
 import { sendMessage } from '../../../redux/signActions';
 import { selectCoversGame } from '../../../redux/signSelectors';
 import { draftChanged, messageSecondsChosen, selectDraft, selectMessageSeconds } from '../../../redux/signSlice';
+import type { RootState } from '../../../redux/state';
 import { Button } from '../Kit/Button';
 import { Card } from '../Kit/Card';
 import { Choice } from '../Kit/Choice';
-import { Label } from '../Kit/Label';
 
 import { MessageFields } from './MessageFields';
 import { RecentMessages } from './RecentMessages';
 
 const SECONDS = [5, 10, 20, 30];
 
-function SendNote({ coversGame }: { coversGame: boolean }): ReactNode {
-    const isBusy = useAppSelector(selectIsBusy);
-    const running = useAppSelector((state) => state.link.status?.program?.name);
-    const outcome = (): string => {
-        if (isBusy) return 'Another phone has control. Take over to send.';
-        if (coversGame) return 'The scores come back by themselves.';
-        return running === undefined ? 'It stays until you take it down.' : `Sending stops ${running}.`;
-    };
-    return (
-        <Label size="note" tone={isBusy ? 'caution' : 'quiet'} testID="message-note" style={{ textAlign: 'center' }}>
-            {outcome()}
-        </Label>
-    );
+/** What Send would do. */
+function selectSendNote(state: RootState): string {
+    if (selectIsBusy(state)) return 'Another phone has control. Take over to send.';
+    if (selectCoversGame(state)) return 'A game is on the board. The scores come back by themselves.';
+    const running = state.link.status?.program;
+    return running ? `Sending a message stops ${running.name}.` : 'A message stays until you take it down.';
 }
 
 export function QuickMessage(): ReactNode {
@@ -40,6 +33,7 @@ export function QuickMessage(): ReactNode {
     const seconds = useAppSelector(selectMessageSeconds);
     const coversGame = useAppSelector(selectCoversGame);
     const isBusy = useAppSelector(selectIsBusy);
+    const note = useAppSelector(selectSendNote);
 
     const change = (message: Message): void => {
         setDraft(message);
@@ -56,7 +50,7 @@ export function QuickMessage(): ReactNode {
     const chooseSeconds = (chosen: number): void => void dispatch(messageSecondsChosen(chosen));
     const times = [...new Set([...SECONDS, seconds])].sort((a, b) => a - b);
     return (
-        <Card title="Quick message">
+        <Card title="Quick message" note={note}>
             <RecentMessages typed={draft.text} onChoose={change} />
             <MessageFields
                 kind="message"
@@ -65,6 +59,17 @@ export function QuickMessage(): ReactNode {
                 seconds={coversGame ? seconds : null}
                 onChange={change}
                 onSeconds={chooseSeconds}
+                beside={
+                    <Button
+                        kind="primary"
+                        icon="send"
+                        label="Send"
+                        disabled={isBusy}
+                        testID="message-send"
+                        style={styles.send}
+                        onPress={send}
+                    />
+                }
             >
                 {coversGame && (
                     <Choice
@@ -76,8 +81,8 @@ export function QuickMessage(): ReactNode {
                     />
                 )}
             </MessageFields>
-            <Button kind="primary" icon="send" label="Send" disabled={isBusy} testID="message-send" onPress={send} />
-            <SendNote coversGame={coversGame} />
         </Card>
     );
 }
+
+const styles = StyleSheet.create({ send: { flexGrow: 1, flexDirection: 'column', gap: 0 } });

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { type TeamNames, teamNamesSchema } from '../../../core/model/fillIns';
 import { SIDES } from '../../../core/model/game';
 import { LIMITS } from '../../../core/model/limits';
-import { sameTeams } from '../../../core/model/signs';
+import { sameTeams, UNNAMED_TEAMS } from '../../../core/model/signs';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { nameSignTeams } from '../../../redux/signActions';
 import { selectGameTeams, selectSignTeams } from '../../../redux/signSelectors';
@@ -13,6 +13,7 @@ import { Button } from '../Kit/Button';
 import { Card } from '../Kit/Card';
 import { Dialog } from '../Kit/Dialog';
 import { Label } from '../Kit/Label';
+import { Notice } from '../Kit/Notice';
 import { Row } from '../Kit/Row';
 import { FormField } from '../Kit/TextField';
 
@@ -66,11 +67,29 @@ export function TeamsRow(): ReactNode {
                 <Row
                     lead="groups"
                     title={versus(teams)}
-                    detail="Shown in place of {home} and {away}"
+                    detail="The names for {home} and {away}"
                     testID="sign-teams"
                     onPress={() => setOpen(true)}
                 />
             </Card>
+            {isOpen && <TeamsDialog teams={teams} onClose={() => setOpen(false)} />}
+        </>
+    );
+}
+
+/** Beside a text with a team fill-in, while that would read "Home" or "Away". A dialog cannot open another. */
+export function UnnamedTeamsNotice({ isInDialog }: { isInDialog?: boolean }): ReactNode {
+    const teams = useAppSelector(selectSignTeams);
+    const [isOpen, setOpen] = useState(false);
+    if (!sameTeams(teams, UNNAMED_TEAMS)) return null;
+    const action = { label: 'Name them', testID: 'sign-teams-name', onPress: () => setOpen(true) };
+    return (
+        <>
+            {isInDialog ? (
+                <Notice calm icon="groups" text="The real names go in once you set Today’s teams." />
+            ) : (
+                <Notice calm icon="groups" text="Today’s teams have no names yet" action={action} />
+            )}
             {isOpen && <TeamsDialog teams={teams} onClose={() => setOpen(false)} />}
         </>
     );
