@@ -1,0 +1,58 @@
+import { wish } from '../../test/boardRequests';
+import { EngineRig } from '../../test/engineRig';
+
+const schedule = (levels: Record<string, number>, enabled = true) =>
+    wish('schedule', {
+        schedule: { enabled, entries: Object.entries(levels).map(([time, level]) => ({ time, level })) },
+    });
+const dayAndNight = () => schedule({ '18:00': 30, '07:00': 90 });
+const manual = (level: number) => wish('brightness', { level });
+const levelsAt = (board: EngineRig, ...times: string[]) => times.map((time) => board.waitUntil(time).status.brightness);
+const MELBOURNE = 'Australia/Melbourne';
+
+test.each([
+    ['18:30', 30],
+    ['02:00', 30],
+    ['06:59', 30],
+    ['07:00', 90],
+])('a board that starts at %s takes the entry in force', (time, level) => {
+    const board = new EngineRig('2027-03-01T12:00Z').do(dayAndNight());
+    board.powerCut(Date.parse(`2027-03-06T${time}Z`) - board.now.wall);
+    expect(board.status.brightness).toBe(level);
+});
+
+test('an entry keeps its local time across the start of daylight saving', () => {
+    const board = new EngineRig('2027-10-02T00:00Z', MELBOURNE).do(dayAndNight());
+    expect(levelsAt(board, '2027-10-02T07:59:59Z', '2027-10-02T08:00Z')).toEqual([90, 30]);
+    expect(levelsAt(board, '2027-10-03T06:59:59Z', '2027-10-03T07:00Z')).toEqual([90, 30]);
+});
+
+test('an entry in the hour that daylight saving skips begins as the clocks go forward', () => {
+    const board = new EngineRig('2027-10-02T12:00Z', MELBOURNE).do(schedule({ '02:30': 5, '07:00': 90 }));
+    expect(levelsAt(board, '2027-10-02T15:59Z', '2027-10-02T16:00Z')).toEqual([90, 5]);
+});
+
+describe('a manual level', () => {
+    test('lasts until the next entry, and does not return the next day', () => {
+        const board = new EngineRig('2027-03-06T09:00Z').do(dayAndNight(), manual(20));
+        expect(levelsAt(board, '2027-03-06T17:59Z', '2027-03-06T18:00Z', '2027-03-07T09:00Z')).toEqual([20, 30, 90]);
+    });
+
+    test('lasts past midnight and through a power cut', () => {
+        const board = new EngineRig('2027-03-31T23:00Z').do(dayAndNight(), manual(70)).powerCut();
+        expect(levelsAt(board, '2027-04-01T06:59Z', '2027-04-01T07:00Z')).toEqual([70, 90]);
+    });
+
+    test('ends when a lone entry comes round again', () => {
+        const board = new EngineRig('2027-03-06T09:00Z').do(schedule({ '07:00': 90 }), manual(20));
+        expect(levelsAt(board, '2027-03-07T06:59Z', '2027-03-07T07:00Z')).toEqual([20, 90]);
+    });
+
+    test('gives way to a new schedule, and holds while the schedule is off or empty', () => {
+        const board = new EngineRig().do(dayAndNight(), manual(20));
+        const levels = [dayAndNight(), schedule({ '07:00': 90 }, false), schedule({})].map(
+            (command) => board.do(command).status.brightness,
+        );
+        expect(levels).toEqual([90, 20, 20]);
+    });
+});

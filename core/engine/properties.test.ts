@@ -1,0 +1,202 @@
+import fc from 'fast-check';
+
+import { message, program, score, upload, wish } from '../../test/boardRequests';
+import { EngineRig, plainAd } from '../../test/engineRig';
+import type { Page } from '../model/program';
+
+const SEEDED = { seed: 2027, numRuns: 150 };
+const WEEK_MS = 7 * 86_400_000;
+const ADS = [plainAd('a', 3), plainAd('b', 4), plainAd('c', 5)];
+
+const start = (pages: Page[], runMinutes: number | null = null) =>
+    wish('startProgram', {
+        sign: {
+            program: { id: 'program', name: 'Sign', pages, runMinutes, state: 'idle' },
+            ads: ADS,
+            teams: { home: 'H', away: 'A' },
+        },
+    });
+const textPage = (text: string, durationSec: number): Page => ({
+    type: 'text',
+    text,
+    colour: '#ffffff',
+    scroll: false,
+    durationSec,
+});
+
+test('at any instant of a week exactly one page shows, with no drift', () => {
+    const durations = fc.array(fc.integer({ min: 1, max: 3600 }), { minLength: 1, maxLength: 200 });
+    const instants = fc.array(fc.integer({ min: 0, max: WEEK_MS }), { minLength: 1, maxLength: 5 });
+    const property = fc.property(durations, instants, (seconds, looks) => {
+        const board = new EngineRig().do(start(seconds.map((each, index) => textPage(`Page ${index}`, each))));
+        const began = board.now.mono;
+        let [index, pageStart] = [0, 0];
+        for (const look of [...looks, WEEK_MS].sort((a, b) => a - b)) {
+            while (pageStart + seconds[index]! * 1000 <= look) {
+                pageStart += seconds[index]! * 1000;
+                index = (index + 1) % seconds.length;
+            }
+            const { slide, program: run } = board.wait(began + look - board.now.mono).status;
+            expect(slide).toMatchObject({ text: `Page ${index}`, startedAt: began + pageStart });
+            expect(run?.page).toBe(index + 1);
+        }
+    });
+    fc.assert(property, SEEDED);
+});
+
+const seconds = fc.integer({ min: 1, max: 6 });
+const pages = fc.array(
+    fc.oneof(
+        seconds.map((each) => textPage('{time}', each)),
+        fc.record({ type: fc.constant('ad' as const), adId: fc.constantFrom('a', 'b', 'c'), durationSec: seconds }),
+    ),
+    { minLength: 1, maxLength: 4 },
+);
+const running = (timerMs: number, rev: number) =>
+    score(1, {
+        rev,
+        clockRev: rev,
+        timerMs,
+        timerRunning: true,
+        timerStartedAt: 0,
+        format: { ...score(1).game.format, siren: true },
+    });
+
+/** Each is made afresh for every use, so that wishes have ids of their own. */
+const command = fc.oneof(
+    {
+        weight: 3,
+        arbitrary: fc.tuple(pages, fc.constantFrom(null, 1)).map(
+            ([each, minutes]) =>
+                () =>
+                    start(each, minutes),
+        ),
+    },
+    { weight: 3, arbitrary: fc.constant(() => ({ type: 'playAds' })) },
+    { weight: 2, arbitrary: fc.boolean().map((on) => () => wish('power', { on })) },
+    fc.constantFrom('showScores', 'clean', 'stopProgram').map((type) => () => wish(type)),
+    fc.tuple(seconds, fc.nat(9)).map(
+        ([left, rev]) =>
+            () =>
+                running(left * 1000, rev),
+    ),
+    fc.constantFrom<() => object>(
+        () => message('Hi {time}'),
+        () => ({ type: 'siren', ms: 1500 }),
+        () => wish('brightness', { level: 20 }),
+        () =>
+            wish('schedule', {
+                schedule: {
+                    enabled: true,
+                    entries: [
+                        { time: '09:01', level: 5 },
+                        { time: '09:02', level: 50 },
+                    ],
+                },
+            }),
+    ),
+);
+const TICK_MS = 500;
+const story = fc.array(
+    fc.record({
+        act: fc.oneof({ weight: 6, arbitrary: command }, fc.constantFrom('cut' as const, 'look' as const)),
+        ticks: fc.nat(70),
+    }),
+    {
+        maxLength: 12,
+        size: 'max',
+    },
+);
+type Act = (() => object) | 'cut' | 'look';
+
+const newBoard = () => new EngineRig().do(score(1, { rev: 0 }), upload('ads', ADS));
+
+function perform(board: EngineRig, act: Act) {
+    if (act === 'cut') board.powerCut(TICK_MS);
+    else if (act === 'look') board.look();
+    else board.do(act());
+}
+
+/** The ad on a lit board at this instant: which of its turns this is, and how long that should last. */
+function turnInView(board: EngineRig, run: Page[]) {
+    const { slide, power, top, overlay, program: status } = board.status;
+    if (slide.kind !== 'ad' || !power) return null;
+    const { id, durationSec } = slide.ad;
+    if (top === 'ad') return { id, durationSec, key: `break ${overlay!.endsAt} ${overlay!.step}` };
+    return { id, durationSec: run[status!.page - 1]!.durationSec, key: `page ${status!.runId} ${status!.page}` };
+}
+
+test('proof of play equals the whole turns that a watcher counts, however seldom the engine looks', () => {
+    const property = fc.property(story, (steps) => {
+        const [watched, unwatched] = [newBoard(), newBoard()];
+        const counted: Record<string, [number, number]> = {};
+        let seen = { key: '', ms: 0 };
+        for (const { act, ticks } of steps) {
+            const wasLit = watched.status.power;
+            perform(watched, act);
+            perform(unwatched, act);
+            const { scene } = watched.machine.state;
+            const run = scene.kind === 'program' ? scene.sign.program.pages : [];
+            if (act === 'cut' || watched.status.power !== wasLit) seen = { key: '', ms: 0 };
+            for (let tick = 0; tick < ticks; tick++) {
+                const turn = turnInView(watched, run);
+                // A lone page follows itself, so its turns are told apart by the time since the run began.
+                const startsTurn =
+                    run.length === 1 &&
+                    scene.kind === 'program' &&
+                    watched.status.top === 'program' &&
+                    (watched.now.mono - scene.startedAt) % (run[0]!.durationSec * 1000) === 0;
+                seen = { key: turn?.key ?? '', ms: (turn?.key === seen.key && !startsTurn ? seen.ms : 0) + TICK_MS };
+                if (turn && seen.ms === turn.durationSec * 1000) {
+                    const [plays, total] = counted[turn.id] ?? [0, 0];
+                    counted[turn.id] = [plays + 1, total + turn.durationSec];
+                }
+                watched.wait(TICK_MS);
+            }
+            unwatched.wait(ticks * TICK_MS);
+        }
+        expect(unwatched.plays).toEqual(counted);
+        expect(watched.plays).toEqual(counted);
+    });
+    fc.assert(property, { ...SEEDED, numRuns: 400 });
+});
+
+test('a repeated command does no harm', () => {
+    const property = fc.property(fc.array(fc.tuple(command, fc.nat(20_000)), { maxLength: 10 }), (steps) => {
+        const [once, twice] = [newBoard(), newBoard()];
+        for (const [make, ms] of steps) {
+            const sent = make();
+            once.do(sent).wait(ms);
+            twice.do(sent, sent).wait(ms);
+            // A moment is never sent again later, but a wish or a game is, after a lost acknowledgement.
+            if ('id' in sent || 'game' in sent) twice.do(sent);
+            expect([twice.look(), twice.plays]).toEqual([once.look(), once.plays]);
+        }
+    });
+    fc.assert(property, SEEDED);
+});
+
+test('nothing changes before `changesAt`, which is always still to come', () => {
+    const property = fc.property(story, fc.nat(499), (steps, offsetMs) => {
+        const board = newBoard();
+        for (const { act, ticks } of steps) {
+            perform(board, act);
+            board.wait(offsetMs);
+            for (const end = board.now.mono + ticks * TICK_MS; board.now.mono < end;) {
+                const { changesAt, ...shown } = board.look();
+                const quietMs = changesAt - board.now.mono;
+                expect(quietMs).toBeGreaterThan(0);
+                const half = Math.floor(quietMs / 2);
+                for (const ms of [half, quietMs - 1 - half]) expect(board.wait(ms).look()).toMatchObject(shown);
+                board.wait(1);
+            }
+        }
+    });
+    fc.assert(property, { ...SEEDED, numRuns: 60 });
+});
+
+test('a week of a program is counted in one step, and the counts can be reset', () => {
+    const board = new EngineRig().do(program([ADS[0]!, 'Text'], 5)).wait(WEEK_MS);
+    expect(board.plays).toEqual({ a: [60_480, 302_400] });
+    expect(board.do({ type: 'resetPlays' }).wait(5000).plays).toEqual({ a: [1, 5] });
+});

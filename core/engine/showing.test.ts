@@ -1,0 +1,156 @@
+import { message, program, score, upload, wish } from '../../test/boardRequests';
+import { EngineRig, plainAd } from '../../test/engineRig';
+import { presetLayout } from '../draw/preset';
+import { DEMO_BOARD } from '../model/board';
+
+const playAds = { type: 'playAds' };
+const ads = upload('ads', [plainAd('a', 5), plainAd('b', 5)]);
+const liveGame = () => new EngineRig().do(score(1), ads, wish('showScores'));
+
+describe('scenes', () => {
+    test('a new board is blank, and a game alone does not change that', () => {
+        expect(new EngineRig().shows).toBe('blank');
+        expect(new EngineRig().do(score(1), ads).shows).toBe('blank');
+    });
+
+    test.each([
+        ['scores', wish('showScores')],
+        ['blank', wish('clean')],
+        ['One', program(['One'], 5)],
+    ])('the last scene command wins and ends any overlay: %s', (shown, command) => {
+        for (const overlay of [playAds, message('Hi')]) {
+            const board = liveGame().do(overlay, command);
+            expect([board.shows, board.status.overlay]).toEqual([shown, null]);
+        }
+    });
+
+    test.each([
+        ['blank', wish('clean')],
+        ['One', program(['One'], 5)],
+        ['ad a', playAds],
+        ['Hi', message('Hi')],
+    ])('a score, a clock change or an upload leaves %s on top', (shown, command) => {
+        const board = liveGame().do(command, score(2, { clockRev: 1, timerMs: 5000 }), upload('new', [plainAd('c')]));
+        expect([board.shows, board.status.game?.homeScore]).toEqual([shown, 2]);
+    });
+
+    test('clean screen deletes nothing', () => {
+        const board = liveGame().do(wish('clean'), wish('showScores'));
+        expect(board.status).toMatchObject({ top: 'scores', game: { homeScore: 1 }, contentTag: 'ads', adCount: 2 });
+    });
+
+    test('everything keeps running while the power is off', () => {
+        const board = new EngineRig().do(program(['One', 'Two'], 5, 1), wish('power', { on: false })).wait(6000);
+        expect(board.status).toMatchObject({ power: false, program: { page: 2 } });
+        expect(board.wait(54_000).do(wish('power', { on: true })).status).toMatchObject({ power: true, top: 'blank' });
+    });
+
+    test('a custom layout shows only a game that asks for one, in its own sport', () => {
+        const { game } = score(1);
+        const layout = { ...presetLayout(game, DEMO_BOARD), id: 'own', name: 'Own' };
+        const board = liveGame().do({ type: 'upload', content: { tag: 'own', layout, ads: [] } });
+        expect(board.status.slide).toMatchObject({ layout: null });
+        expect(board.do(score(2, { layoutId: 'own' })).status.slide).toMatchObject({ layout: { id: 'own' } });
+        expect(board.do(score(3, { layoutId: 'own', sportKey: 'soccer' })).status.slide).toMatchObject({
+            layout: null,
+        });
+    });
+});
+
+describe('an ad break', () => {
+    test('plays each ad for its own time, then gives the scores back', () => {
+        const board = liveGame().do(playAds);
+        const seen = [0, 4999, 1, 4999, 1].map((ms) => board.wait(ms).shows);
+        expect(seen).toEqual(['ad a', 'ad a', 'ad b', 'ad b', 'scores']);
+    });
+
+    test('is not begun again by a second tap', () => {
+        expect(liveGame().do(playAds).wait(6000).do(playAds).wait(4000).shows).toBe('scores');
+    });
+
+    test('is refused with no ads', () => {
+        expect(() => new EngineRig().do(playAds)).toThrow('no ads');
+    });
+
+    test('covers a program, which runs on beneath it', () => {
+        const board = new EngineRig().do(ads, program(['One', 'Two', 'Three'], 4), playAds);
+        expect([board.shows, board.wait(10_000).shows]).toEqual(['ad a', 'Three']);
+    });
+});
+
+describe('a message', () => {
+    test('over a live game gives the scores back after its time', () => {
+        const board = liveGame().do(message('Hi'));
+        expect(board.status).toMatchObject({ scene: 'scores', top: 'message' });
+        expect([board.wait(4999).shows, board.wait(1).shows]).toEqual(['Hi', 'scores']);
+    });
+
+    test('over another has its own full time', () => {
+        const board = liveGame().do(message('Hi')).wait(4000).do(message('Again'));
+        expect([board.wait(4999).shows, board.wait(1).shows]).toEqual(['Again', 'scores']);
+    });
+
+    test.each([
+        ['a blank board', [wish('clean')]],
+        ['a finished game', [score(2, { state: 'finished' })]],
+        ['a program', [program(['One'], 5)]],
+    ])('stays in place of %s', (_, commands) => {
+        const board = liveGame().do(...commands, message('Hi'));
+        expect(board.wait(86_400_000).status).toMatchObject({ scene: 'message', program: null, slide: { text: 'Hi' } });
+    });
+
+    test('keeps its time up to date, and shows dashes while the board cannot trust its clock', () => {
+        const board = new EngineRig('2027-03-06T12:59:30Z', 'Australia/Melbourne').do(message('{away} {date} {time}'));
+        expect(board.shows).toBe('Swans Sat 6 Mar 11:59pm');
+        expect(board.wait(30_000).shows).toBe('Swans Sun 7 Mar 12:00am');
+        board.now.wallKnown = false;
+        expect(board.shows).toBe('Swans --/-- --:--');
+    });
+});
+
+describe('a program', () => {
+    const endings: [string, (board: EngineRig) => EngineRig][] = [
+        ['ends', (board) => board.wait(60_000)],
+        ['is stopped', (board) => board.do(wish('stopProgram'))],
+    ];
+
+    test('rotates its pages, and runs to its last millisecond', () => {
+        const board = new EngineRig().do(program(['One', 'Two', 'Three'], 5, 1));
+        const seen = [0, 5000, 5000, 5000, 44_999, 1].map((ms) => board.wait(ms).shows);
+        expect(seen).toEqual(['One', 'Two', 'Three', 'One', 'Three', 'blank']);
+    });
+
+    test.each(endings)('that %s gives a live game its scores back', (_, end) => {
+        expect(end(liveGame().do(program(['One'], 5, 1))).shows).toBe('scores');
+        expect(end(liveGame().do(program(['One'], 5), program(['Two'], 5, 1))).shows).toBe('scores');
+    });
+
+    test.each(endings)('that %s never brings an old score back', (_, end) => {
+        for (const before of [score(2, { state: 'finished' }), wish('clean')]) {
+            expect(end(liveGame().do(before, program(['One'], 5, 1))).shows).toBe('blank');
+        }
+    });
+
+    test('shows an ad for the page’s time, not the ad’s', () => {
+        const board = new EngineRig().do(program([plainAd('a', 3), 'Two'], 20));
+        expect([board.wait(19_999).shows, board.wait(1).shows]).toEqual(['ad a', 'Two']);
+    });
+
+    test('scrolls each page from its own start', () => {
+        const board = new EngineRig().do(program(['One', 'Two'], 5));
+        const startedAt = board.now.mono + 15_000;
+        expect(board.wait(17_000).status.slide).toMatchObject({ text: 'Two', startedAt });
+    });
+
+    test('is put back part-way, or not at all once its time is up', () => {
+        const resumed = (elapsedMs: number) =>
+            new EngineRig().do(score(1), { ...program(['One', 'Two'], 5, 1), resume: { elapsedMs, overGame: true } });
+        expect([resumed(55_000).shows, resumed(55_000).wait(5000).shows]).toEqual(['Two', 'scores']);
+        expect(resumed(60_000).status).toMatchObject({ top: 'scores', program: null });
+    });
+
+    test('Stop does nothing to any other scene', () => {
+        expect(liveGame().do(playAds, wish('stopProgram')).shows).toBe('ad a');
+        expect(new EngineRig().do(message('Hi'), wish('stopProgram')).shows).toBe('Hi');
+    });
+});

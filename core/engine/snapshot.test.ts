@@ -1,0 +1,59 @@
+import { message, program, score, upload, wish } from '../../test/boardRequests';
+import { EngineRig, plainAd } from '../../test/engineRig';
+import { timerFace } from '../model/clockFace';
+
+import { snapshotOf } from './snapshot';
+
+const clockOf = (board: EngineRig) => timerFace(board.status.game!, board.now.mono).text;
+const running = { timerMs: 720_000, timerRunning: true, timerStartedAt: 0, clockRev: 1 };
+
+describe('after a power cut', () => {
+    test('the content, scores, power, brightness and a stopped clock are as they were', () => {
+        const board = new EngineRig().do(
+            score(3),
+            upload('ads', [plainAd('a')]),
+            wish('showScores'),
+            wish('schedule', { schedule: { enabled: true, entries: [{ time: '07:00', level: 90 }] } }),
+            wish('brightness', { level: 20 }),
+            wish('power', { on: false }),
+        );
+        const before = board.status;
+        expect(board.powerCut().status).toEqual(before);
+        expect([before.brightness, clockOf(board)]).toEqual([20, '15:00']);
+    });
+
+    test('a program goes on with the page and the time that it had left', () => {
+        const board = new EngineRig().do(score(1), wish('showScores'), program(['One', 'Two'], 5, 1));
+        board.wait(37_000).powerCut(3_600_000);
+        expect([board.shows, board.wait(22_999).shows, board.wait(1).shows]).toEqual(['Two', 'Two', 'scores']);
+    });
+
+    test('a program that had ended stays ended', () => {
+        expect(
+            new EngineRig()
+                .do(program(['One'], 5, 1))
+                .wait(60_000)
+                .powerCut().shows,
+        ).toBe('blank');
+    });
+
+    test('a standing message is back, and a timed one is not', () => {
+        expect(new EngineRig().do(message('Hi {away}')).powerCut().shows).toBe('Hi Swans');
+        expect(new EngineRig().do(score(1), wish('showScores'), message('Hi')).powerCut().shows).toBe('scores');
+    });
+
+    test('a clock that was running shows dashes, through a second cut, until its phone reads it out again', () => {
+        const board = new EngineRig().do(score(1, running)).wait(5000);
+        expect([clockOf(board.powerCut()), clockOf(board.powerCut())]).toEqual(['--:--', '--:--']);
+        expect(clockOf(board.do(score(1, { ...running, timerMs: 635_000 })).wait(1000))).toBe('10:34');
+    });
+
+    test('a clock that had run out still reads zero', () => {
+        expect(clockOf(new EngineRig().do(score(1, running)).wait(800_000).powerCut())).toBe('0:00');
+    });
+});
+
+test('a board on which nothing runs has nothing new to save', () => {
+    const { machine, now } = new EngineRig().do(score(1), message('Hi', true));
+    expect(snapshotOf(machine.state, now.mono + 3_600_000)).toEqual(snapshotOf(machine.state, now.mono));
+});

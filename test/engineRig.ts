@@ -1,0 +1,66 @@
+/** The engine on a clock that a test moves. */
+import { Machine } from '../core/engine/machine';
+import { restoredState, snapshotOf, snapshotSchema } from '../core/engine/snapshot';
+import { emptyState, type Now } from '../core/engine/state';
+import type { Ad } from '../core/model/ad';
+import { commandSchema } from '../core/protocol/commands';
+import type { Plays } from '../core/protocol/status';
+
+import { logoAd } from './boardRequests';
+
+/** An ad that needs no logo. */
+export const plainAd = (id: string, durationSec = 3): Ad => ({ ...logoAd(id), blocks: [], durationSec });
+
+export class EngineRig {
+    now: Now;
+    machine: Machine;
+
+    constructor(startsAt = '2027-03-06T09:00:00Z', zone = 'UTC') {
+        this.now = { mono: 1_000_000, wall: Date.parse(startsAt), wallKnown: true };
+        this.machine = new Machine(emptyState('memory', zone, this.now));
+    }
+
+    do(...commands: object[]): this {
+        for (const command of commands) this.machine.run(commandSchema.parse(command), this.now);
+        return this;
+    }
+
+    /** Time passes, and nobody looks. */
+    wait(ms: number): this {
+        this.now = { ...this.now, mono: this.now.mono + ms, wall: this.now.wall + ms };
+        return this;
+    }
+
+    waitUntil(time: string): this {
+        return this.wait(Date.parse(time) - this.now.wall);
+    }
+
+    /** Saves, and starts again from the saved text on a new monotonic clock. */
+    powerCut(awayMs = 40_000): this {
+        const saved = snapshotSchema.parse(JSON.parse(JSON.stringify(snapshotOf(this.machine.state, this.now.mono))));
+        this.now = { ...this.now, mono: 17, wall: this.now.wall + awayMs };
+        this.machine = new Machine(restoredState(saved, this.now.mono), this.machine.logos);
+        return this;
+    }
+
+    look() {
+        return this.machine.look(this.now);
+    }
+
+    get status() {
+        return this.look().status;
+    }
+
+    /** The slide in a word: its text, `ad ID`, `scores` or `blank`. */
+    get shows(): string {
+        const { slide } = this.status;
+        if (slide.kind === 'ad') return `ad ${slide.ad.id}`;
+        return slide.kind === 'text' ? slide.text : slide.kind;
+    }
+
+    /** Plays and seconds, by ad. */
+    get plays(): Record<string, [number, number]> {
+        const { ads } = this.machine.run({ type: 'readPlays' }, this.now) as Plays;
+        return Object.fromEntries(ads.map(({ id, plays, seconds }) => [id, [plays, seconds]]));
+    }
+}
