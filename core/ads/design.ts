@@ -108,17 +108,30 @@ export function withBackground(design: Design, bgColour: string): Design {
     return { ...design, bgColour, blocks };
 }
 
+/** Below this contrast, an outline is lost in its background. */
 const FAINT = 1.8;
 
-/** A dark logo on a see-through ground would vanish on black, so it gets white. Any other background is the user's choice. */
-export function backgroundFor({ bgColour }: Design, { palette, pixels }: Logo): string {
+/** The colour of each pixel that lies beside a see-through one. */
+function outlineOf({ width, palette, pixels }: Logo): string[] {
+    const solid = palette.map((colour) => alphaOf(colour) >= 128);
+    const indices = toByteArray(pixels);
+    const isClear = (at: number): boolean => at >= 0 && at < indices.length && !solid[indices[at]!];
+    const outline: string[] = [];
+    indices.forEach((index, at) => {
+        if (solid[index] && [at - 1, at + 1, at - width, at + width].some(isClear)) outline.push(palette[index]!);
+    });
+    return outline;
+}
+
+/** A logo drawn for paper would vanish on black, so it gets white. Any other background is the user's choice. */
+export function backgroundFor({ bgColour }: Design, logo: Logo): string {
     if (bgColour !== BLACK) return bgColour;
-    const kinds = palette.map((colour) =>
-        alphaOf(colour) < 128 ? 'clear' : contrastRatio(colour, BLACK) < FAINT ? 'dark' : 'light',
-    );
-    const counts = { clear: 0, dark: 0, light: 0 };
-    for (const index of toByteArray(pixels)) counts[kinds[index] ?? 'clear']++;
-    return counts.dark > counts.light && counts.clear > counts.dark / 10 ? WHITE : BLACK;
+    const outline = outlineOf(logo);
+    const lostOn = (ground: string): number => {
+        const faint = new Set(logo.palette.filter((colour) => contrastRatio(colour, ground) < FAINT));
+        return outline.filter((colour) => faint.has(colour)).length;
+    };
+    return lostOn(BLACK) > lostOn(WHITE) + outline.length / 10 ? WHITE : BLACK;
 }
 
 /** Adds the logo whose file is `id`, or puts it in place of the one that is there. `logos` must know both. */

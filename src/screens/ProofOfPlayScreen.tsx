@@ -83,7 +83,7 @@ function Counts({
             <Card
                 rows
                 title={`Since ${new Date(since).toLocaleString(undefined, { dateStyle: 'medium', timeStyle: 'short' })}`}
-                note={`${board} counts each ad that it shows to the end, in breaks and in programs.`}
+                note="The board counts each ad that it shows to the end, in breaks and in programs."
             >
                 {counts.map((count) => (
                     <Row
