@@ -10,17 +10,20 @@ export function useDrag(begin: () => Follow): PanGesture {
     useLayoutEffect(() => {
         latest.current = begin;
     });
-    // eslint-disable-next-line react-hooks/refs -- only the gesture's handlers read it
+    // A ref, since Babel makes each handler a worklet, which has its own copy of any plain variable.
+    const held = useRef<{ x: number; y: number; follow: Follow }>(null);
+    // eslint-disable-next-line react-hooks/refs -- only the gesture's handlers read them
     const [gesture] = useState(() => {
         // The view moves under the finger, so distances are taken on the screen.
-        let from: { x: number; y: number; follow: Follow } | undefined;
         const follow = ({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): void =>
-            from?.follow(absoluteX - from.x, absoluteY - from.y);
+            held.current?.follow(absoluteX - held.current.x, absoluteY - held.current.y);
         return Gesture.Pan()
             .runOnJS(true)
             .minDistance(4)
             .maxPointers(1)
-            .onBegin(({ absoluteX, absoluteY }) => (from = { x: absoluteX, y: absoluteY, follow: latest.current() }))
+            .onBegin(({ absoluteX, absoluteY }) => {
+                held.current = { x: absoluteX, y: absoluteY, follow: latest.current() };
+            })
             .onStart(follow)
             .onUpdate(follow);
     });
