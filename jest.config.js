@@ -19,6 +19,10 @@ const phone = (platform) => ({
     testMatch: ['<rootDir>/{src,redux,platform}/**/*.test.{ts,tsx}'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['<rootDir>/test/phoneSetup.js'],
+    // The source, as Metro takes it for a phone: the compiled copy's handlers are not worklets.
+    moduleNameMapper: {
+        '^react-native-draggable-flatlist$': '<rootDir>/node_modules/react-native-draggable-flatlist/src',
+    },
     transformIgnorePatterns,
 });
 
