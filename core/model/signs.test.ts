@@ -3,7 +3,7 @@ import { checkMessage } from '../draw/textCheck';
 
 import { DEMO_BOARD } from './board';
 import type { Page, Program } from './program';
-import { atItsWidest, excerptOf, lookOf, timeLeftFace, whyNotStart, withFillIn } from './signs';
+import { atItsWidest, caretAfterEdit, excerptOf, lookOf, timeLeftFace, whyNotStart, withFillIn } from './signs';
 import { STARTING_POINTS } from './startingPoints';
 
 const teams = { home: 'Hawks', away: 'Swans' };
@@ -32,6 +32,15 @@ test.each([
     [604_740_000, '167 h 59 min'],
 ])('%i ms left reads %s', (ms, expected) => {
     expect(timeLeftFace(1000 + ms, 1000).text).toBe(expected);
+});
+
+test.each([
+    ['', 'Today', 5],
+    ['Go!', 'Go on!', 5],
+    ['Goo', 'Gooo', 4],
+    ['Go on!', 'Go!', 2],
+])('after %j becomes %j the caret is at %i', (before, after, caret) => {
+    expect(caretAfterEdit(before, after)).toBe(caret);
 });
 
 test('a program says why it cannot start', () => {

@@ -28,9 +28,18 @@ export const atItsWidest = (message: Message, teams: TeamNames): Message => ({
     text: fillIn(message.text, teams, WIDEST_TIME),
 });
 
-export interface Selection {
+interface Selection {
     start: number;
     end: number;
+}
+
+/** Where an edit ended. A text box does not always say where its caret has gone. */
+export function caretAfterEdit(before: string, after: string): number {
+    const shorter = Math.min(before.length, after.length);
+    let [head, tail] = [0, 0];
+    while (head < shorter && before[head] === after[head]) head++;
+    while (head + tail < shorter && before.at(-1 - tail) === after.at(-1 - tail)) tail++;
+    return after.length - tail;
 }
 
 /** Puts a fill-in in place of the selection, apart from the words beside it. Gives the caret's place after it. */

@@ -1,9 +1,9 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FILL_INS, type FillIn } from '../../../core/model/fillIns';
 import { LIMITS } from '../../../core/model/limits';
-import { type Selection, withFillIn } from '../../../core/model/signs';
+import { caretAfterEdit, withFillIn } from '../../../core/model/signs';
 import { SPACE } from '../../theme';
 import { Label } from '../Kit/Label';
 import { Line } from '../Kit/Line';
@@ -35,23 +35,13 @@ interface MessageTextProps {
 
 /** The words of a message, with buttons that put a fill-in at the caret. */
 export function MessageText({ text, onChange, error, kind, beside }: MessageTextProps): ReactNode {
-    // The caret is counted from the end, where it stays put while the user types.
-    const fromEnd = useRef<Selection>({ start: 0, end: 0 });
-    const typed = useRef(text);
-    const insert = (name: FillIn): void => {
-        const { start, end } = typed.current === text ? fromEnd.current : { start: 0, end: 0 };
-        const next = withFillIn(text, { start: text.length - start, end: text.length - end }, name);
-        const rest = next.text.length - next.caret;
-        fromEnd.current = { start: rest, end: rest };
-        change(next.text);
-    };
-    const change = (next: string): void => {
-        typed.current = next;
-        onChange(next);
-    };
-    const select = ({ start, end }: Selection): void => {
-        const back = (at: number): number => Math.max(0, typed.current.length - at);
-        fromEnd.current = { start: back(start), end: back(end) };
+    const known = useRef({ text, start: text.length, end: text.length });
+    useEffect(() => {
+        if (known.current.text !== text) known.current = { text, start: text.length, end: text.length };
+    }, [text]);
+    const change = (next: { text: string; caret: number }): void => {
+        known.current = { text: next.text, start: next.caret, end: next.caret };
+        onChange(next.text);
     };
     const count = [...text.normalize('NFC')].length;
     const tooLong = count > LIMITS.text ? `Use at most ${LIMITS.text} characters. This has ${count}.` : undefined;
@@ -68,9 +58,8 @@ export function MessageText({ text, onChange, error, kind, beside }: MessageText
                     hint={count >= NEARLY_FULL ? `${count} of ${LIMITS.text} characters` : undefined}
                     testID={`${kind}-text`}
                     style={[styles.input, count > LONG_TEXT && styles.tall]}
-                    onChangeText={change}
-                    onFocus={() => (typed.current = text)}
-                    onSelectionChange={({ nativeEvent }) => select(nativeEvent.selection)}
+                    onChangeText={(next) => change({ text: next, caret: caretAfterEdit(text, next) })}
+                    onSelectionChange={({ nativeEvent }) => Object.assign(known.current, nativeEvent.selection)}
                 />
                 {beside && <View style={styles.beside}>{beside}</View>}
             </Line>
@@ -86,7 +75,7 @@ export function MessageText({ text, onChange, error, kind, beside }: MessageText
                             label={`Insert ${FILL_IN_WORDS[name][1]}`}
                             testID={`${kind}-insert-${name}`}
                             style={styles.fillIn}
-                            onPress={() => insert(name)}
+                            onPress={() => change(withFillIn(text, known.current, name))}
                         />
                     ))}
                 </Line>
