@@ -24,7 +24,7 @@ export interface Answer {
 }
 
 /** A board that leaves a ping unanswered for this long is gone: lost Wi-Fi closes no socket. */
-export const SILENCE_MS = 3500;
+export const SILENCE_MS = 3000;
 /** Other answers wait for the board's disk. */
 const ANSWER_MS = 20_000;
 
@@ -88,7 +88,7 @@ export abstract class CommandClient implements BoardClient {
     }
 
     private status(): Status {
-        if (!this.boardStatus) throw new LinkError('noBoard');
+        if (this.closed || !this.boardStatus) throw new LinkError('noBoard');
         return shiftedStatus(this.boardStatus, this.times.best.aheadMs);
     }
 

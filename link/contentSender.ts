@@ -18,7 +18,7 @@ export class ContentSender {
     /** Starts an upload if the board, which has `boardTag`, needs one. */
     offer(content: Content | null, boardTag: string | null): void {
         if (this.current?.asked || (content && content.tag === this.current?.tag)) return;
-        this.current?.controller.abort();
+        this.cancel();
         if (content && content.tag !== boardTag && content.tag !== this.failedTag) {
             this.upload(content, null).catch(() => undefined);
         }
@@ -26,7 +26,7 @@ export class ContentSender {
 
     /** `afterwards` is given for an upload that the user asked for, and runs before anything else may be offered. */
     upload(content: Content, afterwards: (() => void) | null): Promise<void> {
-        this.current?.controller.abort();
+        this.cancel();
         const controller = new AbortController();
         const finish = (error?: Error): void => {
             if (this.current?.controller !== controller) return;
@@ -55,8 +55,18 @@ export class ContentSender {
         this.failedTag = undefined;
     }
 
-    /** Resolves when the upload under way, if any, has been committed. */
+    /** Calls off the upload under way, which is then no failure. */
+    cancel(): void {
+        this.current?.controller.abort();
+    }
+
+    /** Resolves when no upload is under way. Rejects if one fails, but not if a newer one takes its place. */
     async idle(): Promise<void> {
-        await this.current?.done;
+        while (this.current) {
+            const { done, controller } = this.current;
+            await done.catch((error: Error) => {
+                if (!controller.signal.aborted) throw error;
+            });
+        }
     }
 }

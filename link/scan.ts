@@ -25,9 +25,11 @@ export function subnetHosts({ address, mask }: { address: string; mask: string }
         .map(toDotted);
 }
 
-async function probe(address: Address): Promise<FoundBoard | null> {
+async function probe(address: Address, cancelled?: AbortSignal): Promise<FoundBoard | null> {
     const giveUp = new AbortController();
-    const timer = setTimeout(() => giveUp.abort(), PROBE_MS);
+    const abort = (): void => giveUp.abort();
+    const timer = setTimeout(abort, PROBE_MS);
+    cancelled?.addEventListener('abort', abort);
     try {
         const url = `http://${addressText(address)}/api/board`;
         const response = await fetch(url, { signal: giveUp.signal, redirect: 'error' });
@@ -36,6 +38,7 @@ async function probe(address: Address): Promise<FoundBoard | null> {
         return null;
     } finally {
         clearTimeout(timer);
+        cancelled?.removeEventListener('abort', abort);
     }
 }
 
@@ -53,7 +56,7 @@ export async function scan(addresses: Address[], { signal, onProgress }: ScanOpt
     let asked = 0;
     const work = async (): Promise<void> => {
         for (let address = queue.shift(); address && !signal?.aborted; address = queue.shift()) {
-            const board = await probe(address);
+            const board = await probe(address, signal);
             if (board && !found.some(({ id }) => id === board.id)) found = [...found, board];
             if (!signal?.aborted) onProgress?.(++asked / total, found);
         }

@@ -1,4 +1,5 @@
-import { startedAt } from '../core/model/clock';
+import { shifted, startedAt } from '../core/model/clock';
+import { clocksOf, type Game } from '../core/model/game';
 import type { Status } from '../core/protocol/status';
 
 import type { BoardClient } from './boardClient';
@@ -11,7 +12,10 @@ const HEARTBEAT_MS = 1000;
 /** Clocks that differ by less than this are left alone. */
 const AGREED_MS = 15;
 /** No delay or drift puts two clocks this far apart: only a change to the phone's time does. */
-const TIME_CHANGED_MS = 3000;
+const TIME_CHANGED_MS = 2000;
+
+/** A game's clocks as they were set, whenever that was. */
+const settingOf = (game: Game): string => JSON.stringify(clocksOf(shifted(game, -(startedAt(game) ?? 0))));
 
 /** Brings one connected board to what the phone wants, and keeps it there. */
 export class Session {
@@ -37,7 +41,10 @@ export class Session {
         this.isHearing = true;
         this.host.onStatus(status);
         this.isHearing = false;
-        if (!status.inControl) this.games.forget();
+        if (!status.inControl) {
+            this.games.forget();
+            this.content.cancel();
+        }
         this.status = status;
         this.send();
     }
@@ -73,14 +80,16 @@ export class Session {
         const { game, writer } = this.host.wanted();
         const held = this.status?.inControl ? this.status.game : null;
         if (!game || held?.id !== game.id || held.writer !== writer || held.clockRev !== game.clockRev) return false;
-        const [ours, theirs] = [startedAt(game), startedAt(held)];
-        if (ours === null || theirs === null) return false;
-        const apartMs = Math.abs(ours - theirs);
-        if (apartMs > TIME_CHANGED_MS + doubtMs) {
-            this.host.onTimeWrong(ours - theirs);
+        // A phone that was killed before it saved a change to the clock gives the same revision to its next one.
+        const isSetAlike = settingOf(game) === settingOf(held);
+        const laterMs = (startedAt(game) ?? 0) - (startedAt(held) ?? 0);
+        if (isSetAlike && Math.abs(laterMs) > TIME_CHANGED_MS + doubtMs) {
+            this.host.onTimeWrong(laterMs);
             return true;
         }
-        if (apartMs > AGREED_MS + doubtMs) this.client.sendState(game, writer, true).catch(() => undefined);
+        if (!isSetAlike || Math.abs(laterMs) > AGREED_MS + doubtMs) {
+            this.client.sendState(game, writer, true).catch(() => undefined);
+        }
         return false;
     }
 

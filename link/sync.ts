@@ -33,6 +33,7 @@ export class Sync {
         this.target = target;
         this.failures = 0;
         this.search?.abort();
+        this.session?.content.cancel();
         this.connect();
     }
 

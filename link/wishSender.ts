@@ -54,8 +54,9 @@ export class WishSender {
             await send(this.client, wish, { loadLogo: this.host.loadLogo, signal: controller.signal });
             this.host.onWishDone(wish);
         } catch (error) {
-            // After any other failure the wish stays pending, and goes again.
-            if (error instanceof Refusal && error.code !== 'tooFast') this.host.onWishDone(wish, error);
+            // After any other failure the wish goes again, unless it has been dropped along with control.
+            const isFinal = error instanceof Refusal && error.code !== 'tooFast' && error.code !== 'busy';
+            if (isFinal && !controller.signal.aborted) this.host.onWishDone(wish, error);
         } finally {
             this.underWay.delete(wish.id);
         }

@@ -1,4 +1,4 @@
 /** A phone runs one copy of the app, so nothing can take its storage over. */
-export function claimStorage(_onLost: () => void): () => void {
+export async function claimStorage(_onAsked: () => void): Promise<() => void> {
     return () => undefined;
 }

@@ -3,15 +3,15 @@ import { DEFAULT_PORT } from '../core/model/board';
 import type { Logo } from '../core/model/logo';
 import type { Wish } from '../core/protocol/commands';
 import type { Plays } from '../core/protocol/status';
-import type { Address } from '../link/address';
+import { type Address, addressText } from '../link/address';
 import type { BoardClient } from '../link/boardClient';
 import { type FoundBoard, scan, type ScanOptions } from '../link/scan';
 import { newId } from '../platform/ids';
 
-import { boardAdded, selectActiveBoardId, selectSavedBoards } from './boardsSlice';
-import { refusalChanged, scanningChanged, selectIsBusy } from './linkSlice';
+import { boardAdded, selectActiveBoard, selectActiveBoardId, selectSavedBoards } from './boardsSlice';
+import { refusalChanged, scanningChanged, selectCanCommand, selectIsBusy } from './linkSlice';
 import type { RootState, Thunk } from './state';
-import { selectLedger, wished, wishWithdrawn } from './wishesSlice';
+import { controlLost, selectLedger, wished, wishWithdrawn } from './wishesSlice';
 
 type WithoutId<Each> = Each extends unknown ? Omit<Each, 'id'> : never;
 
@@ -81,13 +81,25 @@ export const retryUpload =
 export const addBoard =
     (address: Address, { boardId, code }: { boardId?: string; code?: string } = {}): Thunk<Promise<boolean>> =>
     async (dispatch, getState, { device, sync }) => {
+        const { link, settings } = getState();
+        const target = selectActiveBoard(getState());
+        // A second connection would end the one that this phone already has.
+        const isActive = target && 'key' in target && addressText(target) === addressText(address);
+        if (isActive && link.phase === 'connected') return selectCanCommand(getState());
+        const keyFor = (id: string): string | undefined =>
+            selectSavedBoards(getState()).find((board) => board.id === id)?.key;
         const client = device.createNetworkClient({ onStatus: () => undefined, onClose: () => undefined });
         const { status, ...welcome } = await client.handshake(address.host, address.port, {
             boardId,
-            keyFor: (id) => selectSavedBoards(getState()).find((board) => board.id === id)?.key,
+            keyFor,
             pairing: { code },
         });
         client.close();
+        // The first phone to pair after a reset is given control, and takes another phone's game over like any other.
+        const isNewKey = welcome.key !== keyFor(welcome.board.id);
+        if (isNewKey && status.game && status.game.writer !== settings.phoneId) {
+            dispatch(controlLost({ boardId: welcome.board.id }));
+        }
         dispatch(
             boardAdded({ ...welcome, host: address.host, port: address.port, lastSeen: new Date().toISOString() }),
         );

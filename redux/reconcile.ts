@@ -1,5 +1,6 @@
 /** What the phone does about a board's status, before it sends anything more. */
 import { clocksOf, type Game, gameSchema, standingOf } from '../core/model/game';
+import type { Wish } from '../core/protocol/commands';
 import type { HeldGame, Status } from '../core/protocol/status';
 import { newId } from '../platform/ids';
 
@@ -13,18 +14,28 @@ const ownCopy = (held: HeldGame): Game => gameSchema.parse(held);
 
 const scoreline = (game: Game): string => JSON.stringify([game.period, standingOf(game)]);
 
+/** All that a status tells of what a board was asked for. A message or a program cannot be rebuilt from it. */
+const wishesBehind = ({ scene, program, brightness, schedule, power }: Status): Wish[] => [
+    ...(scene === 'scores' || program?.overGame ? [{ type: 'showScores', id: newId() } as const] : []),
+    { type: 'brightness', id: newId(), level: brightness },
+    { type: 'schedule', id: newId(), schedule },
+    { type: 'power', id: newId(), on: power },
+];
+
 /** Takes the board's game as the one in play, and shelves the phone's own. */
 const inherit =
     (boardId: string, held: HeldGame | null): Thunk =>
     (dispatch, getState) => {
-        const own = playWorthKeeping(getState());
-        const isSameGame = own?.game.id === held?.id;
-        if (!held || (held.state === 'finished' && !isSameGame)) {
+        if (!held || (held.state === 'finished' && held.id !== getState().play.game?.id)) {
             // Nothing is handed over, and the phone's own game waits for Resume game.
             if (getState().play.boardId === boardId) dispatch(gameBound({ boardId: null }));
             return;
         }
         // The phone's copy of the same game may hold scores that never reached the board, so it is kept as another game.
+        const shelvedCopy = getState().shelf.plays.find(({ game }) => game.id === held.id);
+        if (shelvedCopy) dispatch(gameOpened({ play: shelvedCopy, boardId, shelved: playWorthKeeping(getState()) }));
+        const own = playWorthKeeping(getState());
+        const isSameGame = own?.game.id === held.id;
         const ownVersion =
             own && scoreline(own.game) !== scoreline(held) ? { ...own, game: { ...own.game, id: newId() } } : null;
         const play = { game: { ...ownCopy(held), rev: held.rev + 1 }, steps: [] };
@@ -39,7 +50,10 @@ const catchUp =
         const { game, steps } = play;
         if (!game || held?.id !== game.id || held.writer !== settings.phoneId || held.rev <= game.rev) return;
         const clocks = held.clockRev === game.clockRev && clocksOf(game);
-        dispatch(gamePlayed({ game: { ...ownCopy(held), ...clocks }, steps }));
+        // Without a step of its own, the next undo would take back this change along with the one before it.
+        const before = { ...standingOf(game), period: game.period, periodEnds: game.periodEnds };
+        const unsaved = scoreline(game) === scoreline(held) ? [] : [{ label: 'last change', before }];
+        dispatch(gamePlayed({ game: { ...ownCopy(held), ...clocks }, steps: [...steps, ...unsaved] }));
     };
 
 export const reconcile =
@@ -52,10 +66,9 @@ export const reconcile =
             return;
         }
         if (outOfControl) {
-            dispatch(controlGained({ boardId }));
+            dispatch(controlGained({ boardId, memoryId: status.memoryId, found: wishesBehind(status) }));
             dispatch(inherit(boardId, status.game));
-        }
-        if (memoryId !== status.memoryId) {
+        } else if (memoryId !== status.memoryId) {
             dispatch(memoryChanged({ boardId, memoryId: status.memoryId, now: device.now() }));
         }
         dispatch(catchUp(status.game));

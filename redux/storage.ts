@@ -16,8 +16,12 @@ const versionedSchema = z.object({ _persist: z.object({ version: z.int() }) });
 /** Start fresh leaves an unreadable value where it is, and goes on under the slice's next number. */
 const keyOf = (name: SliceName, generation: number): string => `${name}.${generation}`;
 
+/** A browser's storage may also hold the keys of another page that was once served at this address. */
+const keysOf = (name: SliceName, keys: readonly string[]): string[] =>
+    keys.filter((key) => key.replace(/\.\d+$/, '.') === `${name}.`);
+
 const generationOf = (name: SliceName, keys: readonly string[]): number =>
-    Math.max(1, ...keys.filter((key) => key.startsWith(`${name}.`)).map((key) => Number(key.split('.')[1]) || 1));
+    Math.max(1, ...keysOf(name, keys).map((key) => Number(key.split('.')[1])));
 
 /** Stored data could not be opened. Nothing has been written. */
 export class UnreadableError extends Error {
@@ -53,7 +57,7 @@ export class Storage {
             const generation = generationOf(name, keys) + Number(fresh.includes(name));
             const key = keyOf(name, generation);
             this.keys.set(name, key);
-            this.hasUnreadableCopy ||= generation > 1;
+            this.hasUnreadableCopy ||= keysOf(name, keys).some((other) => other !== key);
             if (!keys.includes(key)) return [];
             try {
                 const text = (await this.device.getItem(key)) ?? '';
@@ -111,8 +115,9 @@ export class Storage {
     }
 
     async dropUnreadableCopies(): Promise<void> {
-        const inUse = [...this.keys.values()];
-        await this.device.multiRemove((await this.device.getAllKeys()).filter((key) => !inUse.includes(key)));
+        const keys = await this.device.getAllKeys();
+        const copies = [...this.keys].flatMap(([name, inUse]) => keysOf(name, keys).filter((key) => key !== inUse));
+        if (copies.length > 0) await this.device.multiRemove(copies);
         this.hasUnreadableCopy = false;
     }
 

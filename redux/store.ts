@@ -1,5 +1,5 @@
 import { configureStore, type Reducer, type Store, type UnknownAction } from '@reduxjs/toolkit';
-import { type Persistor, persistReducer, persistStore } from 'redux-persist';
+import { FLUSH, type Persistor, persistReducer, persistStore } from 'redux-persist';
 
 import { Sync } from '../link/sync';
 
@@ -23,7 +23,7 @@ function persisted(name: SliceName, stored: Partial<StoredState>, storage: Stora
     const erasable: Reducer = (state, action) =>
         (reducer as Reducer)(allErased.match(action) ? undefined : state, action);
     const unused = (): Promise<void> => Promise.resolve();
-    return persistReducer(
+    const persisting: Reducer = persistReducer(
         {
             key: name,
             version,
@@ -36,6 +36,11 @@ function persisted(name: SliceName, stored: Partial<StoredState>, storage: Stora
         },
         erasable,
     );
+    return (state, action) => {
+        const next = persisting(state, action);
+        // redux-persist copies every slice on a flush, which would count as a change, and so call for another save.
+        return action.type === FLUSH ? state : next;
+    };
 }
 
 /**
@@ -68,8 +73,11 @@ export async function openStore(device: Device, fresh: readonly SliceName[] = []
     storage.onFailure = (failed) => store.dispatch(phoneSaveChanged({ failed }));
 
     let boardId = selectTarget(store.getState())?.id;
+    let seen: RootState | undefined;
     const onChange = (): void => {
-        const target = selectTarget(store.getState());
+        if (store.getState() === seen) return;
+        seen = store.getState();
+        const target = selectTarget(seen);
         sync.update(target);
         saveSoon ??= setTimeout(() => void save());
         if (target?.id === boardId) return;

@@ -1,13 +1,13 @@
 /** Joins the store to `link/`: what sync reads from the state, and the actions that its news become. */
 import { DEMO_BOARD } from '../core/model/board';
-import { Refusal } from '../core/protocol/refusal';
-import { LinkError } from '../link/boardClient';
+import type { Refusal } from '../core/protocol/refusal';
+import type { LinkError } from '../link/boardClient';
 import { DemoBoard, LocalClient } from '../link/localClient';
 import type { SyncHost, Target, Wanted } from '../link/syncHost';
 import { newId } from '../platform/ids';
 
 import { addressesToScan, selectPendingWishes } from './boardActions';
-import { boardEdited, boardSeen, selectActiveBoard, selectActiveBoardId } from './boardsSlice';
+import { boardEdited, boardSeen, selectActiveBoard, selectActiveBoardId, selectIsDemo } from './boardsSlice';
 import { selectContent, selectKeepsBoardContent } from './content';
 import { linkLost, linkOpened, refusalChanged, uploadChanged } from './linkSlice';
 import { reconcile } from './reconcile';
@@ -34,10 +34,9 @@ function selectWanted(state: RootState): Wanted {
 }
 
 function problemOf(error: Error): string | null {
-    if (error instanceof Refusal && error.code === 'unpaired')
-        return 'The board no longer knows this phone. Add it again.';
-    const isVersion = (error instanceof Refusal || error instanceof LinkError) && error.code === 'protocol';
-    return isVersion ? error.message : null;
+    const { code } = error as Partial<Refusal | LinkError>;
+    if (code === 'unpaired') return 'The board no longer knows this phone. Add it again.';
+    return code === 'protocol' || code === 'otherBoard' ? error.message : null;
 }
 
 export function syncHostOf(device: Device, getState: () => RootState, dispatch: Dispatch): SyncHost {
@@ -56,7 +55,7 @@ export function syncHostOf(device: Device, getState: () => RootState, dispatch: 
         createClient: (target, events) =>
             target === DEMO_TARGET ? new LocalClient(events, demoBoard()) : device.createNetworkClient(events),
         wanted: () => selectWanted(getState()),
-        addressesToScan: () => dispatch(addressesToScan()),
+        addressesToScan: async () => (selectIsDemo(getState()) ? [] : dispatch(addressesToScan())),
         onConnected({ status: _status, ...welcome }) {
             dispatch(linkOpened());
             dispatch(boardSeen({ ...welcome, lastSeen: new Date().toISOString() }));

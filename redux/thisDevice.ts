@@ -26,15 +26,14 @@ const device: Device = {
     },
     async nearbyAddresses(ports) {
         preferWifi(true);
-        const [serving, subnet] = [servingAddress(), await wifiSubnet()];
+        const [serving, subnet] = [servingAddress(), await wifiSubnet().catch(() => null)];
         const hosts = subnet ? subnetHosts(subnet) : [];
         return [...(serving ? [serving] : []), ...ports.flatMap((port) => hosts.map((host) => ({ host, port })))];
     },
 };
 
-/** Opens the store as `openStore` does, and ties it to the device. It closes itself when another tab opens it. */
-export async function openOnThisDevice(fresh: readonly SliceName[], onOtherTab: () => void): Promise<OpenStore> {
-    const opened = await openStore(device, fresh);
+/** Keeps an open store in step with the device's time, network and foreground. Gives a function that stops. */
+function watchDevice(opened: OpenStore): () => void {
     const { store, sync, save } = opened;
     const appState = AppState.addEventListener('change', (state) => (state === 'active' ? sync.wake() : void save()));
     const stops = [
@@ -42,11 +41,29 @@ export async function openOnThisDevice(fresh: readonly SliceName[], onOtherTab: 
         watchTime(store.getState().settings.timeCorrectionMs, (ms) => store.dispatch(timeCorrected(ms))),
         onNetworkChange(() => sync.wake()),
         tidyLogos(opened),
-        claimStorage(() => void close().then(onOtherTab)),
     ];
-    const close = (): Promise<void> => {
-        for (const stop of stops) stop();
-        return opened.close();
+    return () => stops.forEach((stop) => stop());
+}
+
+/** Opens the store as `openStore` does, and ties it to the device. It closes itself when another tab opens it. */
+export function openOnThisDevice(fresh: readonly SliceName[], onOtherTab: () => void): Promise<OpenStore> {
+    const open = async (): Promise<OpenStore> => {
+        const release = await claimStorage(
+            () => void opening.then(({ close }) => close().then(onOtherTab), onOtherTab),
+        );
+        const opened = await openStore(device, fresh).catch((error: Error) => {
+            release();
+            throw error;
+        });
+        const stopWatching = watchDevice(opened);
+        let closing: Promise<void> | undefined;
+        const close = async (): Promise<void> => {
+            stopWatching();
+            await opened.close();
+            release();
+        };
+        return { ...opened, close: () => (closing ??= close()) };
     };
-    return { ...opened, close };
+    const opening = open();
+    return opening;
 }

@@ -31,9 +31,11 @@ const ledgerOf = (state: Wishes, boardId: string): Ledger => (state.byBoard[boar
 const SCENE_WISHES: readonly Wish['type'][] = ['showScores', 'clean', 'message', 'startProgram', 'stopProgram'];
 const slotOf = ({ type }: Wish): string => (SCENE_WISHES.includes(type) ? 'scene' : type);
 
-/** A message over a game needs the scores beneath it, so it leaves a pending "show scores" in place. */
+/** Whether a message stays or ends by itself depends on what is beneath it, so it leaves these in place. */
+const BENEATH_MESSAGE: readonly Wish['type'][] = ['showScores', 'clean', 'stopProgram'];
+
 const replaces = (wish: Wish, older: Wish): boolean =>
-    slotOf(wish) === slotOf(older) && !(wish.type === 'message' && older.type === 'showScores');
+    slotOf(wish) === slotOf(older) && !(wish.type === 'message' && BENEATH_MESSAGE.includes(older.type));
 
 /** The wish that would bring an empty board to where `wish` has brought this one. */
 function lasting(wish: Wish, { scene, program }: Status): Wish {
@@ -74,6 +76,8 @@ export const wishesSlice = createSlice({
             const { boardId, wish, status, at } = payload;
             const ledger = ledgerOf(state, boardId);
             ledger.pending = ledger.pending.filter(({ id }) => id !== wish.id);
+            // A stop that found no program has changed nothing.
+            if (wish.type === 'stopProgram' && status.scene === 'message') return;
             const others = ledger.granted.filter((older) => slotOf(older.wish) !== slotOf(wish));
             ledger.granted = [...others, { wish: lasting(wish, status), at }];
         },
@@ -86,8 +90,9 @@ export const wishesSlice = createSlice({
         controlLost(state, { payload: { boardId } }: ForBoard<unknown>) {
             state.byBoard[boardId] = { ...emptyLedger(), outOfControl: true };
         },
-        controlGained(state, { payload: { boardId } }: ForBoard<unknown>) {
-            state.byBoard[boardId] = emptyLedger();
+        /** `found` would bring an empty board to where the last phone left this one. */
+        controlGained(state, { payload: { boardId, memoryId, found } }: ForBoard<{ memoryId: string; found: Wish[] }>) {
+            state.byBoard[boardId] = { ...emptyLedger(), memoryId, granted: found.map((wish) => ({ wish, at: 0 })) };
         },
     },
     extraReducers: (builder) =>

@@ -54,8 +54,9 @@ export class TestDevice implements Device {
     aheadMs = 0;
     /** What a scan sweeps: only ever ports that the test has opened. */
     nearby: Address[] = [];
-    /** Called with each request that goes to a real board. */
+    /** Called with each request that goes to a real board, and again if the board says that it is done. */
     onSend?: (request: Record<string, any>) => void;
+    onDone?: (request: Record<string, any>) => void;
     socketsOpened = 0;
 
     now = () => Date.now() + this.aheadMs;
@@ -67,11 +68,21 @@ export class TestDevice implements Device {
         new NetworkClient(events, this.now, (url) => {
             const socket = openSocket(url);
             const send = socket.send.bind(socket);
+            const unanswered = new Map<number, object>();
             this.socketsOpened++;
             socket.send = (text) => {
                 send(text);
-                this.onSend?.(JSON.parse(String(text)));
+                if (!this.onSend && !this.onDone) return;
+                const request = JSON.parse(String(text));
+                if (this.onDone) unanswered.set(request.n, request);
+                this.onSend?.(request);
             };
+            socket.addEventListener('message', ({ data }) => {
+                if (!this.onDone) return;
+                const { type, n } = JSON.parse(data);
+                if (type === 'done' && unanswered.has(n)) this.onDone(unanswered.get(n)!);
+                unanswered.delete(n);
+            });
             return socket;
         });
 }

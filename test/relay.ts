@@ -14,6 +14,8 @@ export interface Relay {
     cut(): void;
     /** From now on nothing gets through, or with 'down' only what phones send, and neither end is told. */
     swallow(way?: 'both' | 'down'): void;
+    /** Closes every connection, and each new one too. */
+    refuse(): void;
     /** New connections work again, with no delay. One that has lost bytes stays silent for good. */
     mend(): void;
     close(): Promise<void>;
@@ -24,6 +26,7 @@ type Way = 'up' | 'down';
 export async function startRelay(board: { port: number }): Promise<Relay> {
     const sockets = new Set<Socket>();
     let swallowed: Way[] = [];
+    let isRefusing = false;
 
     function carry(from: Socket, to: Socket, way: Way): void {
         let isDead = false;
@@ -48,6 +51,7 @@ export async function startRelay(board: { port: number }): Promise<Relay> {
     }
 
     const server = createServer((phone) => {
+        if (isRefusing) return void phone.destroy();
         const onward = connect(relay.to, '127.0.0.1');
         carry(phone, onward, 'up');
         carry(onward, phone, 'down');
@@ -63,7 +67,12 @@ export async function startRelay(board: { port: number }): Promise<Relay> {
         swallow(way = 'both') {
             swallowed = way === 'both' ? ['up', 'down'] : ['down'];
         },
+        refuse() {
+            isRefusing = true;
+            relay.cut();
+        },
         mend() {
+            isRefusing = false;
             swallowed = [];
             relay.delayMs = 0;
         },

@@ -81,7 +81,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode
                 <PairDialog
                     busy={trying !== null}
                     error={problem?.text}
-                    onPair={(code) => void connect(pairing, { code })}
+                    onPair={(code) => void connect(pairing.address, { boardId: pairing.boardId, code })}
                     onClose={cancelPairing}
                 />
             )}

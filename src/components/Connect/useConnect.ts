@@ -19,7 +19,7 @@ interface Connecting {
     trying: string | null;
     problem: Problem | null;
     /** The board that asks for its code. */
-    pairing: Address | null;
+    pairing: { address: Address; boardId?: string } | null;
     cancelPairing(): void;
     explainNoBoard(): Promise<void>;
 }
@@ -29,7 +29,7 @@ export function useConnect(onInControl: () => void): Connecting {
     const dispatch = useAppDispatch();
     const [trying, setTrying] = useState<string | null>(null);
     const [problem, setProblem] = useState<Problem | null>(null);
-    const [pairing, setPairing] = useState<Address | null>(null);
+    const [pairing, setPairing] = useState<Connecting['pairing']>(null);
 
     const explainNoBoard = async (): Promise<void> =>
         setProblem(
@@ -50,7 +50,7 @@ export function useConnect(onInControl: () => void): Connecting {
             setPairing(null);
             if (inControl) onInControl();
         } catch (error) {
-            if (error instanceof Refusal && error.code === 'needsCode') setPairing(address);
+            if (error instanceof Refusal && error.code === 'needsCode') setPairing({ address, ...access });
             else if (error instanceof LinkError && error.code === 'noBoard') await explainNoBoard();
             else setProblem({ text: (error as Error).message });
         }

@@ -63,6 +63,10 @@ export function StoreGate({ children }: { children: ReactNode }): ReactNode {
         opening.then(setOutcome, setOutcome);
         return () => void opening.then(({ close }) => close()).catch(() => undefined);
     }, [attempt]);
+    const open = (fresh: SliceName[]): void => {
+        setOutcome(undefined);
+        setAttempt({ fresh });
+    };
 
     if (typeof outcome === 'object' && 'store' in outcome) {
         return (
@@ -74,19 +78,14 @@ export function StoreGate({ children }: { children: ReactNode }): ReactNode {
     return (
         <Themed appearance="system">
             <View style={styles.centred}>
-                {outcome instanceof Error && <Unreadable error={outcome} onOpen={(fresh) => setAttempt({ fresh })} />}
+                {outcome instanceof Error && <Unreadable error={outcome} onOpen={open} />}
                 {outcome === 'otherTab' && (
                     <EmptyState
                         icon="tab"
                         title="Open in another tab"
                         text="One tab keeps the score at a time, so that nothing is overwritten."
                     >
-                        <Button
-                            label="Use this tab"
-                            kind="primary"
-                            testID="use-this-tab"
-                            onPress={() => setAttempt({ fresh: [] })}
-                        />
+                        <Button label="Use this tab" kind="primary" testID="use-this-tab" onPress={() => open([])} />
                     </EmptyState>
                 )}
             </View>
