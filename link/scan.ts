@@ -25,11 +25,8 @@ export function subnetHosts({ address, mask }: { address: string; mask: string }
         .map(toDotted);
 }
 
-async function probe(address: Address, cancelled?: AbortSignal): Promise<FoundBoard | null> {
-    const giveUp = new AbortController();
-    const abort = (): void => giveUp.abort();
-    const timer = setTimeout(abort, PROBE_MS);
-    cancelled?.addEventListener('abort', abort);
+async function probe(address: Address, giveUp: AbortController): Promise<FoundBoard | null> {
+    const timer = setTimeout(() => giveUp.abort(), PROBE_MS);
     try {
         const url = `http://${addressText(address)}/api/board`;
         const response = await fetch(url, { signal: giveUp.signal, redirect: 'error' });
@@ -38,7 +35,6 @@ async function probe(address: Address, cancelled?: AbortSignal): Promise<FoundBo
         return null;
     } finally {
         clearTimeout(timer);
-        cancelled?.removeEventListener('abort', abort);
     }
 }
 
@@ -54,9 +50,14 @@ export async function scan(addresses: Address[], { signal, onProgress }: ScanOpt
     const total = queue.length;
     let found: FoundBoard[] = [];
     let asked = 0;
+    const probes = new Set<AbortController>();
+    signal?.addEventListener('abort', () => probes.forEach((giveUp) => giveUp.abort()));
     const work = async (): Promise<void> => {
         for (let address = queue.shift(); address && !signal?.aborted; address = queue.shift()) {
-            const board = await probe(address, signal);
+            const giveUp = new AbortController();
+            probes.add(giveUp);
+            const board = await probe(address, giveUp);
+            probes.delete(giveUp);
             if (board && !found.some(({ id }) => id === board.id)) found = [...found, board];
             if (!signal?.aborted) onProgress?.(++asked / total, found);
         }

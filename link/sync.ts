@@ -9,8 +9,9 @@ import type { SyncHost, Target } from './syncHost';
 const RETRY_MS = 3000;
 /** An attempt that is younger than this is not given up for a new one. */
 const FRESH_ATTEMPT_MS = 250;
-/** A board that stays out of reach is looked for elsewhere after this many attempts, and then every minute or so. */
-const SEARCH = { after: 2, every: 20 };
+
+/** A board that is out of reach is looked for elsewhere: often while it may be starting up, then once a minute. */
+const isSearchDue = (failures: number): boolean => [2, 5, 10, 15].includes(failures) || failures % 20 === 0;
 
 const sameTarget = (a: Target | null, b: Target | null): boolean =>
     a?.id === b?.id && a?.host === b?.host && a?.port === b?.port && a?.key === b?.key;
@@ -39,6 +40,7 @@ export class Sync {
 
     /** Call when the network changes or the app comes to the foreground. */
     wake(): void {
+        this.failures = 0;
         if (this.session) void this.session.beat();
         else if (!this.client || Math.abs(this.host.now() - this.attemptAt) > FRESH_ATTEMPT_MS) this.connect();
     }
@@ -87,8 +89,7 @@ export class Sync {
             if (this.client !== client) return;
             this.disconnect();
             this.retry = setTimeout(() => this.connect(), Math.min(RETRY_MS, this.attemptAt + RETRY_MS - host.now()));
-            if (error instanceof LinkError && ++this.failures % SEARCH.every === SEARCH.after)
-                void this.lookFor(target);
+            if (error instanceof LinkError && isSearchDue(++this.failures)) void this.lookFor(target);
             host.onOffline(error);
         };
         let session: Session | undefined;
@@ -109,18 +110,20 @@ export class Sync {
     }
 
     private async lookFor(target: Target): Promise<void> {
-        this.search?.abort();
-        const { signal } = (this.search = new AbortController());
+        // A sweep of a large subnet outlasts several attempts.
+        if (this.search?.signal.aborted === false) return;
+        const search = (this.search = new AbortController());
         const addresses = await this.host.addressesToScan();
         await scan(
             addresses.filter((address) => addressText(address) !== addressText(target)),
             {
-                signal,
+                signal: search.signal,
                 onProgress: (_, found) => {
                     const board = found.find(({ id }) => id === target.id);
                     if (board) this.host.onMoved({ host: board.host, port: board.port });
                 },
             },
         );
+        search.abort();
     }
 }

@@ -14,7 +14,8 @@ let last: { wall: number; mono: number } | null = null;
 
 export function now(): number {
     const look = { wall: Date.now(), mono: performance.now() };
-    const isAwake = AppState.currentState === 'active';
+    // Unwatched, a sleep would pass for a change of time.
+    const isAwake = onCorrected !== undefined && AppState.currentState === 'active';
     const jumpMs = last && isAwake ? Math.round(look.wall - last.wall - (look.mono - last.mono)) : 0;
     last = isAwake ? look : null;
     if (Math.abs(jumpMs) > JUMP_MS) correctTime(-jumpMs);
@@ -31,6 +32,7 @@ export function correctTime(byMs: number): void {
 export function watchTime(storedMs: number, listener: (correctionMs: number) => void): () => void {
     correctionMs = storedMs;
     onCorrected = listener;
+    last = null;
     const looks = setInterval(now, 1000);
     const changes = AppState.addEventListener('change', () => {
         last = null;

@@ -79,14 +79,13 @@ export class Storage {
         return Object.fromEntries(slices.flat());
     }
 
-    /** Slices that are put in one turn of the event loop are written together, so a game is never between two keys. */
+    /** All that is put before a `flush` is written together, so a game is never between two keys. */
     put(name: SliceName, state: unknown): void {
         const key = this.keys.get(name);
         if (key === undefined || this.isClosed) return;
         const text = JSON.stringify(state);
         if (text === this.written.get(key) && !this.unwritten.has(key)) return;
         this.unwritten.set(key, text);
-        void this.flush();
     }
 
     /** Resolves when the device has taken all that was put, or has failed to. A failed write is tried again. */

@@ -29,7 +29,7 @@ function persisted(name: SliceName, stored: Partial<StoredState>, storage: Stora
             version,
             timeout: 0,
             // Every slice is flushed together after a change, long before this.
-            throttle: 1000,
+            throttle: 200,
             serialize: false,
             getStoredState: async () => stored[name] && { ...stored[name], _persist: { version, rehydrated: false } },
             storage: { getItem: unused, removeItem: unused, setItem: async (_, state) => storage.put(name, state) },

@@ -1,0 +1,163 @@
+/** One contract for both versions of `BoardClient`. */
+import { timerAt } from '../core/model/clock';
+import type { Status } from '../core/protocol/status';
+import { logoAd, message, program, score, stripes, upload, wish } from '../test/boardRequests';
+import { afterTest, newBoard } from '../test/boardsForTests';
+import { openSocket } from '../test/phone';
+import { newRelay } from '../test/phonesForTests';
+import { until } from '../test/rawPhone';
+
+import type { BoardClient, ClientEvents } from './boardClient';
+import { DemoBoard, LocalClient } from './localClient';
+import { NetworkClient } from './networkClient';
+
+/** The phone's time is hours from the board's. */
+const now = () => Date.now() + 5 * 3_600_000;
+
+const VERSIONS = {
+    async network() {
+        const relay = await newRelay(await newBoard());
+        return {
+            port: relay.port,
+            create: (events: ClientEvents) => new NetworkClient(events, now, openSocket),
+            fail: (failing: boolean) => (failing ? relay.refuse() : relay.mend()),
+            delay: (ms: number) => (relay.delayMs = ms),
+        };
+    },
+    async local() {
+        const board = new DemoBoard('memory', now);
+        return {
+            port: 0,
+            create: (events: ClientEvents) => new LocalClient(events, board),
+            fail: (failing: boolean) => (board.failing = failing),
+            delay: (ms: number) => (board.delayMs = ms),
+        };
+    },
+};
+
+const logos = { loadLogo: async (id: string) => (id === 'lost' ? undefined : stripes(256, 256)) };
+const content = (tag: string, ...ids: string[]) =>
+    upload(
+        tag,
+        ids.map((id) => logoAd(id)),
+    ).content;
+
+describe.each(Object.keys(VERSIONS))('the %s client', (version) => {
+    let link: Awaited<ReturnType<typeof VERSIONS.local>>;
+    let client: BoardClient & Record<string, any>;
+    let status: Status;
+    let key: string | undefined;
+    const onClose = jest.fn();
+
+    async function connect() {
+        const opened = (client = link.create({ onStatus: (heard) => (status = heard), onClose }));
+        afterTest(() => opened.close());
+        const welcome = await client.handshake('127.0.0.1', link.port, { keyFor: () => key, pairing: {} });
+        key = welcome.key;
+        return welcome;
+    }
+    const sendScore = (homeScore: number, changes?: object) => client.sendState(score(homeScore, changes).game, 'me');
+    const grant = (call: string, type: string, fields?: object) => client[call](wish(type, fields));
+
+    beforeEach(async () => {
+        [link, key] = [await VERSIONS[version](), undefined];
+        await connect();
+        onClose.mockClear();
+    });
+
+    test('learns the board’s size and colours, and has control', async () => {
+        expect(await connect()).toMatchObject({
+            board: { widthPx: 128, heightPx: 64, colourType: 'full' },
+            status: { inControl: true, scene: 'blank' },
+        });
+    });
+
+    test('has the new status by the time that a call resolves', async () => {
+        const schedule = { entries: [{ time: '07:00', level: 90 }], enabled: false };
+        await sendScore(3);
+        expect(status).toMatchObject({ scene: 'blank', game: { homeScore: 3, writer: 'me' } });
+        await grant('showScores', 'showScores');
+        await client.sendMessage(message('Canteen open') as any);
+        expect(status).toMatchObject({ scene: 'scores', slide: { text: 'Canteen open' } });
+        await client.startProgram(program(['Welcome', logoAd('bakery')], 5) as any, logos);
+        expect(status.program).toMatchObject({ pages: 2, overGame: true });
+        await grant('stopProgram', 'stopProgram');
+        expect(status.top).toBe('scores');
+        await grant('setBrightness', 'brightness', { level: 20 });
+        await grant('uploadSchedule', 'schedule', { schedule });
+        await grant('power', 'power', { on: false });
+        await grant('clean', 'clean');
+        await client.soundSiren(0);
+        expect(status).toMatchObject({ brightness: 20, schedule, power: false, scene: 'blank' });
+    });
+
+    test('cannot put a lower revision over a higher one, or have a wish granted twice', async () => {
+        await sendScore(5);
+        await sendScore(4);
+        const dim = wish('brightness', { level: 10 }) as any;
+        await client.setBrightness(dim);
+        await grant('setBrightness', 'brightness', { level: 80 });
+        await client.setBrightness(dim);
+        expect(status).toMatchObject({ game: { homeScore: 5 }, brightness: 80 });
+    });
+
+    test('loses no time from a clock whose reading was slow to arrive', async () => {
+        const doubtMs = await client.ping();
+        const running = { timerMs: 600_000, timerRunning: true, timerStartedAt: now() - 60_000, clockRev: 1 };
+        link.delay(700);
+        await sendScore(1, running);
+        const moment = now();
+        const apartMs = timerAt(status.game!, moment) - timerAt(score(1, running).game, moment);
+        expect(Math.abs(apartMs)).toBeLessThanOrEqual(doubtMs + 2);
+    });
+
+    test('uploads ads with their logos, plays them, and reads the counts', async () => {
+        await expect(client.playAds()).rejects.toMatchObject({ code: 'noAds' });
+        await client.uploadLayout(content('first', 'bakery'), logos);
+        expect(await client.readLogo('bakery')).toEqual(stripes(256, 256));
+        await client.playAds();
+        expect(status).toMatchObject({ contentTag: 'first', top: 'ad' });
+        await until(() => status.top === 'blank');
+        expect((await client.readPlays()).ads).toMatchObject([{ id: 'bakery', plays: 1 }]);
+        await client.resetPlays();
+        expect((await client.readPlays()).ads).toEqual([]);
+    });
+
+    test('leaves the old content in place if an upload lacks a logo, is called off or is cut short', async () => {
+        await client.uploadLayout(content('first', 'bakery'), logos);
+        const lacking = client.uploadLayout(content('second', 'lost'), logos);
+        await expect(lacking).rejects.toMatchObject({ code: 'missingLogo' });
+        const interrupted = (interrupt: () => void, signal?: AbortSignal) => {
+            const loadLogo = (id: string) => (id === 'florist' && interrupt(), logos.loadLogo(id));
+            return client.uploadLayout(content('second', 'butcher', 'florist'), { loadLogo, signal });
+        };
+        const controller = new AbortController();
+        await expect(interrupted(() => controller.abort(), controller.signal)).rejects.toThrow('Cancelled');
+        await expect(interrupted(() => link.fail(true))).rejects.toMatchObject({ code: 'noBoard' });
+        link.fail(false);
+        expect((await connect()).status.contentTag).toBe('first');
+    });
+
+    test('gets a score through while a large upload is under way', async () => {
+        link.delay(20);
+        const uploading = client.uploadLayout(content('first', 'bakery', 'butcher'), logos);
+        await sendScore(1);
+        await sendScore(2);
+        expect(status).toMatchObject({ game: { homeScore: 2 }, contentTag: null });
+        await uploading;
+    });
+
+    test('closes once when the board fails, and then refuses every call', async () => {
+        link.fail(true);
+        await expect(sendScore(1)).rejects.toMatchObject({ code: 'noBoard' });
+        await expect(client.ping()).rejects.toMatchObject({ code: 'noBoard' });
+        expect(onClose).toHaveBeenCalledTimes(1);
+        await expect(connect()).rejects.toThrow('No board found');
+    });
+
+    test('gives up on a board that is too slow to answer a ping', async () => {
+        link.delay(3500);
+        await expect(client.ping()).rejects.toMatchObject({ code: 'noBoard' });
+        expect(onClose).toHaveBeenCalledTimes(1);
+    });
+});

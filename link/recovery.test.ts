@@ -1,0 +1,113 @@
+/** A board that loses power, and a phone that is killed. */
+import { readdirSync, truncateSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { timerAt } from '../core/model/clock';
+import { wish } from '../redux/boardActions';
+import { playMove, undo, uploadLayout } from '../redux/gameActions';
+import { layoutSaved } from '../redux/layoutsSlice';
+import { message, program, stripes } from '../test/boardRequests';
+import { textOf } from '../test/boardsForTests';
+import { elementOf } from '../test/pictures';
+import { addPoints, newGround, saveLogoAd } from '../test/phonesForTests';
+import { until } from '../test/rawPhone';
+
+type Ground = Awaited<ReturnType<typeof newGround>>;
+
+/** Cuts the power for 40 s of the phone's time, and tears each file whose name starts with `torn`. */
+async function powerCut({ board, phone }: Ground, torn: string): Promise<void> {
+    await board.kill();
+    await until(() => phone.state.link.phase === 'offline');
+    const names = readdirSync(board.data).filter((name) => name.startsWith(torn));
+    expect(names).not.toEqual([]);
+    for (const name of names) truncateSync(join(board.data, name), 30);
+    phone.device.aheadMs += 40_000;
+    await board.restart();
+    phone.app.sync.wake();
+}
+
+test.each(['state', 'content', 'logo', 'identity.', 'identity-copy'])(
+    'at 3-2 with 12:00 counting down, a power cut that tears the %s file is mended with no tap',
+    async (torn) => {
+        const ground = await newGround();
+        const { board, phone, witness } = ground;
+        saveLogoAd(phone, 'bakery');
+        const elements = ['homeScore', 'awayScore', 'timer'].map((kind, index) =>
+            elementOf({ x: index * 40, w: 40, h: 30 }, { id: kind, kind }),
+        );
+        const size = { widthPx: 128, heightPx: 64, boardId: 'demo', updatedAt: 0 };
+        const layout = { id: 'own', name: 'Own', sportKey: 'netball' as const, adIds: ['bakery'], elements, ...size };
+        phone.dispatch(layoutSaved(layout));
+        await phone.dispatch(uploadLayout(layout));
+        addPoints(phone, 3, 2);
+        phone.dispatch(playMove({ type: 'setClock', ms: 720_000 }));
+        phone.dispatch(playMove({ type: 'toggleClock' }));
+        phone.dispatch(wish({ type: 'brightness', level: 40 }));
+        await witness.seesInStep(phone);
+
+        await powerCut(ground, torn);
+        await witness.seesInStep(phone, { scene: 'scores', adCount: 1, brightness: 40 });
+        expect((await board.showing()).items).toMatchObject([{ text: '3' }, { text: '2' }, { kind: 'timer' }]);
+        expect(timerAt(phone.state.play.game!, phone.device.now())).toBeLessThanOrEqual(680_000);
+        expect(await phone.app.sync.connected().readLogo('bakery')).toEqual(stripes(16, 16));
+    },
+);
+
+test.each(['state', 'sign'])('a program whose %s file is torn carries on from where it would be', async (torn) => {
+    const ground = await newGround();
+    const { phone, witness } = ground;
+    phone.dispatch(wish(program(['One', 'Two'], 35) as any));
+    await witness.seesInStep(phone, { scene: 'program' });
+    await powerCut(ground, torn);
+    await witness.seesInStep(phone, { program: expect.objectContaining({ page: 2, overGame: true }) });
+});
+
+test('a message that has had its time is not shown again to refill a board, and one that stays is', async () => {
+    const ground = await newGround();
+    const { board, phone, witness } = ground;
+    phone.dispatch(wish(message('Canteen open') as any));
+    await witness.seesInStep(phone, { top: 'message' });
+    await powerCut(ground, 'state');
+    await witness.seesInStep(phone, { scene: 'scores' });
+    expect((await witness.look()).status.overlay).toBeNull();
+
+    for (const wanted of [{ type: 'clean' }, message('Ground closed'), { type: 'stopProgram' }]) {
+        phone.dispatch(wish(wanted as any));
+        await witness.seesInStep(phone);
+    }
+    await powerCut(ground, 'state');
+    await witness.seesInStep(phone, { scene: 'message' });
+    expect(await textOf(board)).toBe('Ground closed');
+});
+
+describe('a phone that is killed between sending a change and saving it', () => {
+    async function loseSaves({ phone, witness }: Ground, act: () => void): Promise<void> {
+        await phone.app.save();
+        phone.device.keyValues.failWrites = true;
+        act();
+        await witness.seesInStep(phone);
+        await phone.close();
+        phone.device.keyValues.failWrites = false;
+    }
+
+    test('takes the board’s higher revision, and can undo it', async () => {
+        const ground = await newGround();
+        const { phone, witness } = ground;
+        addPoints(phone, 2);
+        await loseSaves(ground, () => addPoints(phone, 1));
+        await witness.seesInStep(await phone.reopen());
+        expect(phone.state.play.game!.homeScore).toBe(3);
+        phone.dispatch(undo());
+        expect(phone.state.play.game!.homeScore).toBe(2);
+    });
+
+    test('gets its next clock onto the board, though that has the same revision as the lost one', async () => {
+        const ground = await newGround();
+        const { phone, witness } = ground;
+        await loseSaves(ground, () => phone.dispatch(playMove({ type: 'setClock', ms: 300_000 })));
+        await phone.reopen();
+        phone.dispatch(playMove({ type: 'setClock', ms: 120_000 }));
+        await witness.seesInStep(phone);
+        expect(phone.state.play.game!.timerMs).toBe(120_000);
+    });
+});

@@ -1,0 +1,173 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { playAds, selectPendingWishes, soundBoardSiren, wish } from '../redux/boardActions';
+import { boardChosen, demoSwitched } from '../redux/boardsSlice';
+import { resumeGame, startGame } from '../redux/gameActions';
+import { message } from '../test/boardRequests';
+import { newBoard, textOf } from '../test/boardsForTests';
+import { loopback, type Phone } from '../test/phone';
+import { addPoints, newGround, newPhone, newRelay, requestsOf, saveLogoAd } from '../test/phonesForTests';
+import { until } from '../test/rawPhone';
+
+const offline = (phone: Phone) => until(() => phone.state.link.phase === 'offline');
+const granted = (phone: Phone) => until(() => selectPendingWishes(phone.state).length === 0);
+const types = (requests: Record<string, any>[]) => requests.map(({ type }) => type);
+
+describe('taps', () => {
+    test('the first is sent before any other subscriber hears of it, and a burst is combined', async () => {
+        const { phone, witness } = await newGround();
+        const requests = requestsOf(phone);
+        const sentByThen: number[] = [];
+        phone.app.store.subscribe(() => sentByThen.push(requests.length));
+        addPoints(phone, 30);
+        expect(sentByThen[0]).toBe(1);
+        await witness.seesInStep(phone);
+        expect(requests.map(({ game }) => game.homeScore)).toEqual([1, 30]);
+    });
+
+    test('keep reaching the board while no answer comes back', async () => {
+        const { board, relay, phone } = await newGround();
+        relay.swallow('down');
+        for (let tap = 0; tap < 10; tap++) await sleep(20, addPoints(phone, 1));
+        await until(async () => (await textOf(board, 'homeScore')) === '10');
+        expect(phone.state.link.status?.game?.homeScore).toBe(0);
+    });
+
+    test('never switch the scene or end an ad break', async () => {
+        const { phone, witness } = await newGround();
+        saveLogoAd(phone, 'bakery');
+        expect(await phone.dispatch(playAds())).toBe(true);
+        addPoints(phone, 1);
+        await witness.seesInStep(phone, { top: 'ad' });
+    });
+});
+
+describe('while offline', () => {
+    test('the latest state and the latest wish of each kind wait, also across a restart, and moments do not', async () => {
+        const { relay, phone, witness } = await newGround();
+        saveLogoAd(phone, 'bakery');
+        relay.swallow();
+        await offline(phone);
+        addPoints(phone, 2, 1);
+        for (const level of [10, 20]) phone.dispatch(wish({ type: 'brightness', level }));
+        phone.dispatch(soundBoardSiren(1000));
+        expect(await phone.dispatch(playAds())).toBe(false);
+        expect(phone.state.link.refusal).toBe('The board is offline');
+
+        const requests = requestsOf(phone);
+        relay.mend();
+        await phone.reopen();
+        await witness.seesInStep(phone, { brightness: 20, top: 'scores' });
+        expect(types(requests)).toEqual(['hello', 'game', 'brightness', 'missingLogos', 'logo', 'upload']);
+    });
+
+    test('Clean screen and then a message end as they would have online', async () => {
+        const { relay, phone, witness } = await newGround();
+        relay.refuse();
+        await offline(phone);
+        phone.dispatch(wish({ type: 'clean' }));
+        phone.dispatch(wish(message('Game cancelled') as any));
+        relay.mend();
+        await witness.seesInStep(phone, { scene: 'message' });
+    });
+
+    test('wishes wait for their own board', async () => {
+        const { relay, phone, witness } = await newGround();
+        const [{ id }] = phone.state.boards.saved;
+        relay.refuse();
+        phone.dispatch(wish({ type: 'brightness', level: 20 }));
+        const other = await newBoard();
+        await phone.connect(other);
+        addPoints(phone, 1);
+        phone.dispatch(wish({ type: 'power', on: false }));
+        await granted(phone);
+        expect(phone.state.link.status).toMatchObject({ brightness: 100, power: false, game: null });
+
+        relay.mend();
+        phone.dispatch(boardChosen(id));
+        await witness.seesInStep(phone, { brightness: 20, power: true });
+    });
+});
+
+test('reopening the app sends no scene command', async () => {
+    const { phone, witness } = await newGround();
+    phone.dispatch(wish({ type: 'clean' }));
+    await granted(phone);
+    const requests = requestsOf(phone);
+    await phone.reopen();
+    await witness.seesInStep(phone, { scene: 'blank' });
+    expect(types(requests)).toEqual(['hello', 'game']);
+});
+
+test('nothing done in demo mode reaches a real board, and a demo game only after Resume game', async () => {
+    const board = await newBoard();
+    const phone = await (await newPhone()).connect(board);
+    await phone.useDemo();
+    const [requests, { socketsOpened }] = [requestsOf(phone), phone.device];
+    phone.dispatch(startGame('netball'));
+    addPoints(phone, 7);
+    await until(() => phone.state.link.status?.game?.homeScore === 7);
+    await (await phone.reopen()).connected();
+    await until(() => phone.state.link.status?.scene === 'scores');
+    expect(phone.device.socketsOpened).toBe(socketsOpened);
+
+    phone.dispatch(wish({ type: 'brightness', level: 5 }));
+    phone.dispatch(demoSwitched(false));
+    await phone.connected();
+    await phone.app.sync.connected().ping();
+    expect(types(requests)).toEqual(['hello']);
+    phone.dispatch(resumeGame(phone.state.play.game!.id));
+    await until(async () => (await textOf(board, 'homeScore')) === '7');
+    expect((await board.showing()).brightness).toBe(100);
+});
+
+describe('an upload', () => {
+    test('that is cut short says so, and goes again on reconnect', async () => {
+        const { relay, phone, witness } = await newGround();
+        phone.device.onSend = ({ index }) => index === 2 && relay.refuse();
+        saveLogoAd(phone, 'bakery', 256);
+        await until(() => phone.state.link.upload.phase === 'failed');
+        expect((await witness.look()).status.adCount).toBe(0);
+        phone.device.onSend = undefined;
+        relay.mend();
+        await witness.seesInStep(phone, { adCount: 1 });
+        expect(phone.state.link.upload.phase).toBe('idle');
+    });
+
+    test('that a newer one replaces does not stop Play ads', async () => {
+        const { phone } = await newGround();
+        saveLogoAd(phone, 'bakery', 256);
+        const playing = phone.dispatch(playAds());
+        saveLogoAd(phone, 'butcher', 256);
+        expect(await playing).toBe(true);
+        expect(phone.state.link.status?.overlay?.steps).toBe(2);
+    });
+
+    test('that is called off by choosing another board is no failure', async () => {
+        const { phone } = await newGround();
+        const phases = new Set<string>();
+        phone.app.store.subscribe(() => phases.add(phone.state.link.upload.phase));
+        saveLogoAd(phone, 'bakery', 256);
+        await phone.useDemo();
+        expect(phases).not.toContain('failed');
+    });
+});
+
+test('a saved board is found at its new address, and the board at its old one is sent nothing', async () => {
+    const { board, relay, phone, witness } = await newGround();
+    const [stranger, moved] = [await newBoard(), await newRelay(board)];
+    const requests = requestsOf(phone);
+    relay.to = stranger.port;
+    relay.cut();
+    addPoints(phone, 0, 4);
+    await until(() => phone.state.link.problem);
+    expect(phone.state.link.problem).toBe('A different board is at that address');
+    // Only the tap that went into the connection that was cut.
+    expect(types(requests)).toEqual(['game']);
+
+    phone.device.nearby = [relay, stranger, moved].map(loopback);
+    await witness.seesInStep(phone);
+    expect(phone.state.boards.saved).toMatchObject([loopback(moved)]);
+    expect(requests.filter(({ type }) => type === 'hello')).toHaveLength(1);
+    expect(await stranger.showing()).toMatchObject({ scene: 'blank' });
+});
