@@ -1,10 +1,13 @@
 import BottomSheet, {
     BottomSheetBackdrop,
     type BottomSheetBackdropProps,
+    type BottomSheetBackgroundProps,
+    BottomSheetHandle,
+    type BottomSheetHandleProps,
     BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE, useTheme } from '../../theme';
@@ -18,6 +21,11 @@ import { COLUMN_STYLE } from './Screen';
 const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
     <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
 );
+
+/** The library calls each part of a sheet a slider, which hides the content from screen readers. */
+const UNSPOKEN = { accessible: false, accessibilityRole: null, accessibilityLabel: null, accessibilityHint: null };
+const Handle = (props: BottomSheetHandleProps): ReactNode => <BottomSheetHandle {...props} {...UNSPOKEN} />;
+const Background = ({ style }: BottomSheetBackgroundProps): ReactNode => <View pointerEvents="none" style={style} />;
 
 /** The library moves a sheet for the keyboard only with its own text input, so a docked one simply follows its parent. */
 const DOCKED = {
@@ -52,7 +60,9 @@ export function Sheet({ title, docked, onClose, children }: SheetProps): ReactNo
     return (
         <BottomSheet
             enablePanDownToClose
-            accessible={false}
+            {...UNSPOKEN}
+            handleComponent={Handle}
+            backgroundComponent={Background}
             backdropComponent={Backdrop}
             backgroundStyle={{
                 backgroundColor: theme.dark || docked ? theme.card : theme.ground,

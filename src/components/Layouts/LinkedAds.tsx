@@ -45,7 +45,7 @@ export function LinkedAds({ adIds, onChange, header }: LinkedAdsProps): ReactNod
         </View>
     );
     const unlinked = (
-        <Card rows title={linked.length > 0 ? 'Not linked' : undefined}>
+        <Card rows title={linked.length > 0 && linked.length < ads.length ? 'Not linked' : undefined}>
             {ads
                 .filter(({ id }) => !adIds.includes(id))
                 .map((ad) => (
