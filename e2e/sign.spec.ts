@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { appUrl, back, boardShows, connect, expect, startGame, tap, test, type } from './fixtures';
 import { previewReads, programOf, send, signModeWith, textPage } from './signHelpers';

@@ -10,7 +10,14 @@ import { selectAdsById } from './adsSlice';
 import { wish, withdrawWish } from './boardActions';
 import { refusalChanged, selectStatus } from './linkSlice';
 import { programDeleted, programSaved, selectPrograms } from './programsSlice';
-import { selectGameTeams, selectRunTeams, selectRunWish, selectSignTeams, selectWaiting } from './signSelectors';
+import {
+    selectCoversGame,
+    selectGameTeams,
+    selectRunTeams,
+    selectRunWish,
+    selectSignTeams,
+    selectWaiting,
+} from './signSelectors';
 import { messageUsed, selectMessageSeconds, teamsTyped } from './signSlice';
 import type { Thunk } from './state';
 
@@ -43,8 +50,12 @@ const send =
 /** For a program that `whyNotStart` has nothing against. */
 export const startProgram =
     (program: Program): Thunk =>
-    (dispatch, getState) =>
-        dispatch(send(program, selectSignTeams(getState())));
+    (dispatch, getState) => {
+        // The start takes the place of a waiting "show scores", so the board cannot tell that it covers a game.
+        const isOverUnsentGame = selectCoversGame(getState()) && selectWaiting(getState(), 'showScores');
+        const resume = isOverUnsentGame ? { elapsedMs: 0, overGame: true } : undefined;
+        dispatch(send(program, selectSignTeams(getState()), resume));
+    };
 
 /** Sends the running program as it now is. It ends when it would have, unless its run length was changed. */
 export const updateRun =

@@ -1,6 +1,6 @@
 import type { Program } from '../core/model/program';
 import { adSaved } from '../redux/adsSlice';
-import { selectPendingWishes } from '../redux/boardActions';
+import { selectPendingWishes, wish } from '../redux/boardActions';
 import { playMove, setTeam, startGame } from '../redux/gameActions';
 import { programSaved } from '../redux/programsSlice';
 import { deleteProgram, nameSignTeams, sendMessage, startProgram, updateRun } from '../redux/signActions';
@@ -76,6 +76,16 @@ test('the end of a game leaves its names on a running sign', async () => {
     expect(selectIsRunOutdated(phone.state)).toBe(false);
     await granted(updateRun(welcome));
     expect(phone.state.link.status?.slide).toMatchObject({ text: 'Hi Swans' });
+});
+
+test('a program over a game that has not reached the board still gives the scores back', async () => {
+    // The demo board is not connected yet when the app has only just opened.
+    await phone.reopen();
+    phone.dispatch(startGame('soccer'));
+    expect(phone.state.link.phase).toBe('searching');
+    await granted(startProgram(welcome));
+    await granted(wish({ type: 'stopProgram' }));
+    expect(phone.state.link.status?.top).toBe('scores');
 });
 
 test('deleting a program calls off its waiting start', () => {

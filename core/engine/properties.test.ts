@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { message, program, score, upload, wish } from '../../test/boardRequests';
 import { EngineRig, plainAd } from '../../test/engineRig';

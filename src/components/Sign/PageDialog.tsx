@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { typedNumber } from '../../../core/model/fields';
 import { messageSchema, type Page, pageSecondsSchema } from '../../../core/model/program';
@@ -17,9 +18,9 @@ const typedSeconds = typedNumber(pageSecondsSchema);
 function AdOfPage({ adId }: { adId: string }): ReactNode {
     const ad = useAppSelector(selectAdsById)[adId];
     return (
-        <Line style={{ alignItems: 'center' }}>
+        <Line style={styles.ad}>
             {ad && <AdThumbnail ad={ad} />}
-            <Label size="strong" style={{ flex: 1 }}>
+            <Label size="strong" style={styles.name}>
                 {ad?.name ?? 'Missing ad'}
             </Label>
         </Line>
@@ -39,10 +40,13 @@ export function PageDialog({ title, page, onSave, onClose }: PageDialogProps): R
     const [duration, setDuration] = useState(String(page.durationSec));
     const [showsErrors, setShowsErrors] = useState(false);
     const [isAsking, setAsking] = useState(false);
+    const durationBox = useRef<TextInput>(null);
 
     const seconds = typedSeconds.safeParse(duration);
     const message = draft.type === 'text' ? messageSchema.safeParse(draft) : undefined;
     const save = (): void => {
+        // The box may be out of view, and its error with it.
+        if (!seconds.success) durationBox.current?.focus();
         if (!seconds.success || message?.error) return setShowsErrors(true);
         onSave({ ...draft, ...message?.data, durationSec: seconds.data });
     };
@@ -62,6 +66,7 @@ export function PageDialog({ title, page, onSave, onClose }: PageDialogProps): R
     }
     const durationField = (
         <TextField
+            ref={durationBox}
             label="Seconds on the board"
             value={duration}
             error={showsErrors ? seconds.error?.issues[0]?.message : undefined}
@@ -93,3 +98,5 @@ export function PageDialog({ title, page, onSave, onClose }: PageDialogProps): R
         </Dialog>
     );
 }
+
+const styles = StyleSheet.create({ ad: { alignItems: 'center' }, name: { flex: 1 } });
