@@ -8,8 +8,8 @@ import { playMove, undo, uploadLayout } from '../redux/gameActions';
 import { layoutSaved } from '../redux/layoutsSlice';
 import { message, program, stripes } from '../test/boardRequests';
 import { textOf } from '../test/boardsForTests';
-import { elementOf } from '../test/pictures';
 import { addPoints, newGround, saveLogoAd } from '../test/phonesForTests';
+import { elementOf } from '../test/pictures';
 import { until } from '../test/rawPhone';
 
 type Ground = Awaited<ReturnType<typeof newGround>>;

@@ -23,7 +23,7 @@ export function now(): number {
 }
 
 export function correctTime(byMs: number): void {
-    correctionMs += byMs;
+    correctionMs += Math.round(byMs);
     // `now` is called while drawing, which is no time to change the store.
     setTimeout(() => onCorrected?.(correctionMs));
 }

@@ -1,0 +1,106 @@
+import type { Page } from '@playwright/test';
+
+import { type Relay, startRelay } from '../test/relay';
+
+import { appUrl, back, boardShows, connect, expect, startGame, tap, test as base, texts, type } from './fixtures';
+
+const test = base.extend<{ relay: Relay }>({
+    relay: async ({ board }, provide) => {
+        const relay = await startRelay(board);
+        await provide(relay);
+        await relay.close();
+    },
+});
+
+const banner = (page: Page) => page.getByTestId('offline-banner');
+const scores = (page: Page) => page.getByTestId(/^(home|away)-score$/);
+
+const LOSSES = {
+    'goes silent': (_: Page, relay: Relay, lost: boolean) => (lost ? relay.swallow() : relay.mend()),
+    'is turned off': (page: Page, _: Relay, lost: boolean) => page.context().setOffline(lost),
+};
+
+for (const [loss, setLost] of Object.entries(LOSSES)) {
+    test(`when the Wi-Fi ${loss}, the banner and chip say so, and the score goes on reconnect`, async ({
+        page,
+        board,
+        relay,
+    }) => {
+        await connect(page, relay);
+        await startGame(page, 'netball');
+        await tap(page, 'home-plus');
+        await boardShows(board, { homeScore: '1' });
+
+        await setLost(page, relay, true);
+        await tap(page, 'home-plus', 'away-plus');
+        await expect(banner(page)).toHaveText('Board offline – changes will send on reconnect');
+        await expect(page.getByTestId('connection-icon')).toHaveText(/Offline/);
+        await tap(page, 'home-plus');
+        await expect(scores(page)).toHaveText(['3', '1']);
+        expect(await texts(board)()).toMatchObject({ homeScore: '1', awayScore: '0' });
+
+        await setLost(page, relay, false);
+        await boardShows(board, { homeScore: '3', awayScore: '1' });
+        await expect(banner(page)).toBeHidden();
+        await expect(page.getByTestId('connection-icon')).toHaveText(/Connected/);
+    });
+}
+
+test('silent loss shows within 5 s of the page’s own time', async ({ page, relay }) => {
+    await page.clock.install();
+    await connect(page, relay);
+    relay.swallow();
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 500);
+    await page.clock.runFor(4500);
+    await expect(banner(page)).toBeVisible();
+    await expect(page.getByTestId('connection-chip')).toHaveText(/Offline/);
+});
+
+test('the board keeps time with the phone gone', async ({ phone, board }) => {
+    await startGame(phone, 'netball');
+    await tap(phone, 'clock-toggle');
+    await boardShows(board, { timer: '14:59' });
+    await phone.goto('about:blank');
+    await boardShows(board, { timer: expect.stringMatching(/^14:5[0-5]$/) });
+});
+
+test('a second phone pairs by code and takes the live game over, and the first is asked when it returns', async ({
+    page: first,
+    board,
+    relay,
+    newPhone,
+}) => {
+    await connect(first, relay);
+    await startGame(first, 'soccer');
+    await tap(first, 'home-plus', 'home-plus', 'away-plus');
+    await boardShows(board, { homeScore: '2', awayScore: '1' });
+    relay.refuse();
+    await tap(first, 'away-plus');
+
+    const second = await newPhone();
+    await second.goto(appUrl(board));
+    await tap(second, 'connect-found');
+    const pairWith = (code: string) => type(second, { 'connect-code': code }).then(() => tap(second, 'connect-pair'));
+    await pairWith('123');
+    await expect(second.getByText('The code has six digits')).toBeVisible();
+    await pairWith(board.code === '000000' ? '000001' : '000000');
+    await expect(second.getByText('That is not this board’s code')).toBeVisible();
+    await pairWith(`${board.code.slice(0, 3)} ${board.code.slice(3)}`);
+    await expect(second.getByTestId('busy-banner')).toHaveText(/Board busy/);
+    await tap(second, 'take-over');
+    await expect(scores(second)).toHaveText(['2', '1']);
+    await tap(second, 'home-plus');
+    await boardShows(board, { homeScore: '3', awayScore: '1' });
+    await back(second);
+    await expect(second.getByTestId('mode-simple')).toBeVisible();
+    await second.goto('about:blank');
+
+    relay.mend();
+    await expect(first.getByTestId('busy-banner')).toBeVisible();
+    await expect(scores(first)).toHaveText(['2', '2']);
+    expect(await texts(board)()).toMatchObject({ homeScore: '3', awayScore: '1' });
+    await tap(first, 'take-over');
+    await expect(scores(first)).toHaveText(['3', '1']);
+    await tap(first, 'away-plus');
+    await boardShows(board, { homeScore: '3', awayScore: '2' });
+});
