@@ -11,9 +11,12 @@ type Shelf = z.infer<typeof shelfSchema>;
 
 const initialState: Shelf = { plays: [] };
 
+/** Games that nobody finishes pile up, and with their undo logs would outgrow what Android can read from one key. */
+const GAMES_WITH_UNDO = 10;
+
 const plays = (state: Shelf): Shelf['plays'] => state.plays;
 
-/** Every game but the one in play, newest first. A finished game is kept without its undo log. */
+/** Every game but the one in play, newest first. Only the latest keep their undo logs, and no finished one does. */
 export const shelfSlice = createSlice({
     name: 'shelf',
     initialState,
@@ -27,6 +30,8 @@ export const shelfSlice = createSlice({
             const index = state.plays.findIndex(({ game }) => game.id === play?.game.id);
             if (index >= 0) state.plays.splice(index, 1);
             if (shelved) state.plays.unshift(shelved.game.state === 'finished' ? { ...shelved, steps: [] } : shelved);
+            const oldest = state.plays[GAMES_WITH_UNDO];
+            if (oldest) oldest.steps = [];
         }),
     selectors: {
         selectShelvedGames: createSelector([plays], (all) => all.map(({ game }) => game)),

@@ -1,8 +1,9 @@
+import { LIMITS } from '../core/model/limits';
 import { MemoryKeyValues, Phone, TestDevice } from '../test/phone';
 import { addPoints, newPhone, saveLogoAd } from '../test/phonesForTests';
 import { until } from '../test/rawPhone';
 
-import { startGame } from './gameActions';
+import { playMove, startGame } from './gameActions';
 import { UnreadableError } from './storage';
 import { SLICE_NAMES } from './storedSlices';
 
@@ -130,6 +131,21 @@ test('a tap writes only the game in play, which stays small all game', async () 
     expect(new Set(writes.flatMap(Object.keys))).toEqual(new Set(['play.1', 'olderSteps.1']));
     expect(writes.filter((write) => 'olderSteps.1' in write).length).toBeLessThanOrEqual(10);
     expect(Math.max(...writes.map((write) => write['play.1'].length))).toBeLessThan(4000);
+});
+
+test('the most games that a phone keeps, none of them finished, fit the 2 MB that Android reads from one key', async () => {
+    const phone = await newPhone();
+    for (let game = 0; game < 30; game++) {
+        phone.dispatch(startGame('basketball'));
+        for (let quarter = 0; quarter < 4; quarter++) {
+            addPoints(phone, 20, 20);
+            phone.dispatch(playMove({ type: 'nextPeriod' }));
+        }
+    }
+    const { plays } = phone.state.shelf;
+    const rest = (LIMITS.games - plays.length) * JSON.stringify(plays.at(-1)).length;
+    expect(JSON.stringify(plays).length + rest).toBeLessThan(1_900_000);
+    expect(plays[0].steps).toHaveLength(164);
 });
 
 test('a store that nobody touches comes to rest', async () => {

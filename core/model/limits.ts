@@ -15,7 +15,8 @@ export const LIMITS = {
     programPages: 200,
     pageSeconds: 3600,
     runMinutes: 7 * 24 * 60,
-    games: 2000,
+    /** They are stored under one key, of which Android can read 2 MB. */
+    games: 1500,
     scheduleEntries: 24,
     boardWidth: { min: 32, max: 1024 },
     boardHeight: { min: 16, max: 512 },
