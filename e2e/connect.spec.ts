@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { startRelay } from '../test/relay';
@@ -77,6 +77,11 @@ test('Scan network finds a board, can be cancelled, and says when it finds none'
     await page.clock.resume();
     await tap(page, 'connect-scan');
     await expect(page.getByTestId('connect-error')).toHaveText(/No board found/);
+
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await tap(page, 'connect-scan');
+    await expect(page.getByTestId('connect-scan')).toHaveText(/Found 1/);
+    await expect(page.getByTestId('connect-error')).toBeHidden();
     await relay.close();
 });
 

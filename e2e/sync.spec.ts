@@ -56,6 +56,21 @@ test('silent loss shows within 5 s of the page’s own time', async ({ page, rel
     await expect(page.getByTestId('connection-chip')).toHaveText(/Offline/);
 });
 
+test('a different board at the saved address is named in the banner, and is sent nothing', async ({
+    page,
+    relay,
+    newBoard,
+}) => {
+    const stranger = await newBoard();
+    await connect(page, relay);
+    await startGame(page, 'netball');
+    relay.to = stranger.port;
+    relay.cut();
+    await tap(page, 'home-plus');
+    await expect(page.getByRole('alert')).toHaveText(['A different board is at the saved address']);
+    expect(await texts(stranger)()).toEqual({ scene: 'blank' });
+});
+
 test('the board keeps time with the phone gone', async ({ phone, board }) => {
     await startGame(phone, 'netball');
     await tap(phone, 'clock-toggle');

@@ -48,7 +48,7 @@ export class NetworkClient extends CommandClient {
     protected async open(host: string, port: number, access: Access): Promise<Omit<Welcome, 'status'>> {
         const board = await this.inTime(() => this.dial(host, port), access.pairing ? FIRST_CONTACT_MS : SILENCE_MS);
         if (access.boardId !== undefined && board.id !== access.boardId) {
-            throw new LinkError('otherBoard', 'A different board is at that address');
+            throw new LinkError('otherBoard', 'A different board is at the saved address');
         }
         const hello = async (key: string): Promise<Omit<Welcome, 'status'>> => {
             const request = {

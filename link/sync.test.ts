@@ -161,7 +161,7 @@ test('a saved board is found at its new address, and the board at its old one is
     relay.cut();
     addPoints(phone, 0, 4);
     await until(() => phone.state.link.problem);
-    expect(phone.state.link.problem).toBe('A different board is at that address');
+    expect(phone.state.link.problem).toBe('A different board is at the saved address');
     // Only the tap that went into the connection that was cut.
     expect(types(requests)).toEqual(['game']);
 

@@ -33,7 +33,7 @@ export const linkSlice = createSlice({
     reducers: {
         boardSwitched: ({ scanning, phoneSaveFailed }) => ({ ...initialState, scanning, phoneSaveFailed }),
         linkOpened(state) {
-            Object.assign(state, { phase: 'connected', problem: null, upload: initialState.upload });
+            Object.assign(state, { phase: 'connected', problem: null, upload: initialState.upload, refusal: null });
         },
         linkLost(state, { payload }: PayloadAction<string | null>) {
             state.phase = 'offline';

@@ -18,12 +18,15 @@ import { Screen } from '../components/Kit/Screen';
 import { BusyNotice } from '../components/Link/BusyNotice';
 import type { ScreenProps } from '../routes';
 
+const PHASES = { connected: 'Connected · ', searching: 'Searching · ', offline: 'Offline · ' };
+
 export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode {
     const dispatch = useAppDispatch();
     const saved = useAppSelector(selectSavedBoards);
     const activeId = useAppSelector(selectActiveBoardId);
+    const phase = useAppSelector(({ link }) => link.phase);
     const goHome = (): void => navigation.popTo('Home');
-    const { connect, trying, problem, pairing, cancelPairing, explainNoBoard } = useConnect(goHome);
+    const { connect, trying, problem, pairing, dismiss, explainNoBoard } = useConnect(goHome);
     const [found, setFound] = useState<FoundBoard[]>([]);
     // The board that served the page is offered with no tap.
     useEffect(() => {
@@ -31,12 +34,16 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode
         if (serving) void scan([serving]).then(setFound);
     }, []);
 
+    const standingOf = (board: FoundBoard): string => {
+        if (trying === addressText(board)) return 'Connecting…';
+        return `${board.id === activeId ? PHASES[phase] : ''}${describePanel(board)}`;
+    };
     const boardRow = (board: FoundBoard, testID: string): ReactNode => (
         <Row
             key={board.id}
             lead={board.id === activeId ? 'check-circle' : 'scoreboard'}
             title={board.name}
-            detail={trying === addressText(board) ? 'Connecting…' : `${describePanel(board)} · ${addressText(board)}`}
+            detail={`${standingOf(board)}\n${addressText(board)}`}
             testID={testID}
             onPress={() => void connect(found.find(({ id }) => id === board.id) ?? board, { boardId: board.id })}
         />
@@ -64,7 +71,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode
                     {unsaved.map((board) => boardRow(board, 'connect-found'))}
                 </Card>
             )}
-            <ScanButton onFound={setFound} onNothing={explainNoBoard} />
+            <ScanButton onStart={dismiss} onFound={setFound} onNothing={explainNoBoard} />
             <Card title="No board with you?">
                 <Button
                     icon="smart-display"
@@ -82,7 +89,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>): ReactNode
                     busy={trying !== null}
                     error={problem?.text}
                     onPair={(code) => void connect(pairing.address, { boardId: pairing.boardId, code })}
-                    onClose={cancelPairing}
+                    onClose={dismiss}
                 />
             )}
         </Screen>

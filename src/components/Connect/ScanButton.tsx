@@ -7,12 +7,13 @@ import { Button } from '../Kit/Button';
 import { Notice } from '../Kit/Notice';
 
 interface ScanButtonProps {
+    onStart(): void;
     onFound(boards: FoundBoard[]): void;
     onNothing(): void;
 }
 
 /** Scan network, and then its progress. Leaving the screen ends the scan. */
-export function ScanButton({ onFound, onNothing }: ScanButtonProps): ReactNode {
+export function ScanButton({ onStart, onFound, onNothing }: ScanButtonProps): ReactNode {
     const dispatch = useAppDispatch();
     const [running, setRunning] = useState<AbortController | null>(null);
     const [percent, setPercent] = useState(0);
@@ -23,6 +24,7 @@ export function ScanButton({ onFound, onNothing }: ScanButtonProps): ReactNode {
         const controller = new AbortController();
         setRunning(controller);
         setPercent(0);
+        onStart();
         const onProgress = (fraction: number, boards: FoundBoard[]): void => {
             setPercent(Math.round(fraction * 100));
             onFound(boards);

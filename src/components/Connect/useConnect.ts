@@ -20,7 +20,8 @@ interface Connecting {
     problem: Problem | null;
     /** The board that asks for its code. */
     pairing: { address: Address; boardId?: string } | null;
-    cancelPairing(): void;
+    /** Drops the problem, and the request for a code. */
+    dismiss(): void;
     explainNoBoard(): Promise<void>;
 }
 
@@ -36,7 +37,7 @@ export function useConnect(onInControl: () => void): Connecting {
             (await isOffWifi())
                 ? { text: 'Not on Wi-Fi. Join the board’s Wi-Fi, then try again.' }
                 : {
-                      text: 'No board found. Check that it is on and on this Wi-Fi, or type its address.',
+                      text: 'No board found. Check its power and that you are on its Wi-Fi, or type its address.',
                       maybePermission: true,
                   },
         );
@@ -57,9 +58,9 @@ export function useConnect(onInControl: () => void): Connecting {
         setTrying(null);
     };
 
-    const cancelPairing = (): void => {
+    const dismiss = (): void => {
         setPairing(null);
         setProblem(null);
     };
-    return { connect, trying, problem, pairing, cancelPairing, explainNoBoard };
+    return { connect, trying, problem, pairing, dismiss, explainNoBoard };
 }

@@ -18,7 +18,8 @@ const selectNews = (state: RootState) => {
     return {
         isOffline: phase === 'offline',
         boardSaveFailed: phase === 'connected' && status?.saveFailed === true,
-        failedUpload: upload.phase === 'failed' ? upload : null,
+        // An upload that was lost with the link goes again on reconnect, as the offline banner says.
+        failedUpload: phase === 'connected' && upload.phase === 'failed' ? upload : null,
         problem,
         refusal,
         phoneSaveFailed,
@@ -33,16 +34,15 @@ export function LinkNotices(): ReactNode {
     if (!useIsFocused()) return null;
 
     const retry = { label: 'Retry', testID: 'upload-retry', onPress: () => dispatch(retryUpload()) };
+    const connect = { label: 'Connect', onPress: () => routes.navigate('Connect') };
     return (
         <>
             {news.isOffline && (
-                <Notice icon="wifi-off" text="Board offline – changes will send on reconnect" testID="offline-banner" />
-            )}
-            {news.isOffline && news.problem !== null && (
                 <Notice
-                    icon="error-outline"
-                    text={news.problem}
-                    action={{ label: 'Connect', onPress: () => routes.navigate('Connect') }}
+                    icon="wifi-off"
+                    text={news.problem ?? 'Board offline – changes will send on reconnect'}
+                    testID="offline-banner"
+                    action={news.problem === null ? undefined : connect}
                 />
             )}
             <BusyNotice />

@@ -12,6 +12,7 @@ import { openOnThisDevice } from '../../../redux/thisDevice';
 import { SPACE, ThemeContext, THEMES } from '../../theme';
 import { Button } from '../Kit/Button';
 import { EmptyState } from '../Kit/EmptyState';
+import { Line } from '../Kit/Line';
 
 function Themed({ appearance, children }: { appearance: Appearance; children: ReactNode }): ReactNode {
     const system = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -35,7 +36,8 @@ const ThemedByChoice = ({ children }: { children: ReactNode }): ReactNode => (
 
 function Unreadable({ error, onOpen }: { error: Error; onOpen(fresh: SliceName[]): void }): ReactNode {
     const { slices = [], isNewer = false } = error instanceof UnreadableError ? error : {};
-    const what = slices.map((name) => STORED_SLICES[name].label).join(', ') || 'the saved data';
+    const labels = slices.map((name) => STORED_SLICES[name].label);
+    const what = labels.join(', ').replace(/, (?!.*,)/, ' and ') || 'the saved data';
     const cause = isNewer
         ? `A newer version of this app saved ${what}. Update the app.`
         : `The app could not read ${what}.`;
@@ -46,10 +48,18 @@ function Unreadable({ error, onOpen }: { error: Error; onOpen(fresh: SliceName[]
             title="Saved data could not be opened"
             text={`${cause} Nothing has been changed.${choice}`}
         >
-            <Button label="Retry" kind="primary" testID="storage-retry" onPress={() => onOpen([])} />
-            {slices.length > 0 && (
-                <Button label="Start fresh" kind="danger" testID="storage-fresh" onPress={() => onOpen(slices)} />
-            )}
+            <Line style={styles.wide}>
+                <Button grow label="Retry" kind="primary" testID="storage-retry" onPress={() => onOpen([])} />
+                {slices.length > 0 && (
+                    <Button
+                        grow
+                        label="Start fresh"
+                        kind="danger"
+                        testID="storage-fresh"
+                        onPress={() => onOpen(slices)}
+                    />
+                )}
+            </Line>
         </EmptyState>
     );
 }
@@ -95,5 +105,6 @@ export function StoreGate({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
+    wide: { alignSelf: 'stretch' },
     centred: { flex: 1, justifyContent: 'center', padding: SPACE.lg },
 });
