@@ -233,6 +233,16 @@ test.describe('the list', () => {
         await boardShows(board, { scene: 'ad', text: 'Bakery' });
     });
 
+    test('is reordered by a drag after it has been scrolled', async ({ demo }) => {
+        await tap(demo, 'open-ads');
+        await makeAd(demo, 'Ad');
+        for (let copy = 0; copy < 8; copy++) await demo.getByLabel('Duplicate Ad', { exact: true }).click();
+        await demo.getByLabel('Move Ad 2 up').click();
+        await listed(demo, ['Ad', ...[9, 8, 7, 6, 5, 4, 2, 3].map((copy) => `Ad ${copy}`)]);
+        await drag(demo, demo.getByTestId('ad-drag').last(), 0, -250);
+        await listed(demo, ['Ad', ...[9, 8, 7, 6, 5, 3, 4, 2].map((copy) => `Ad ${copy}`)]);
+    });
+
     test('says where an ad is in use before deleting it', async ({ demo }) => {
         await tap(demo, 'open-ads');
         await makeAd(demo, 'Bakery');

@@ -27,7 +27,7 @@ interface LogoPicker {
     pick(onPicked: OnPicked): void;
     /** Photo access is refused, so the button that calls `pick` is to be disabled. */
     isDenied: boolean;
-    /** A photo is being chosen or opened. */
+    /** A photo is being chosen, opened or saved. */
     isBusy: boolean;
     /** The crop dialog, and the note on what went wrong. It goes beside the button. */
     view: ReactNode;
@@ -61,12 +61,15 @@ export function useLogoPicker(backgroundFor: (logo: Logo) => string = () => BLAC
         else setProblem(PROBLEMS[photo.problem]);
     };
     const save = async (logo: Logo): Promise<void> => {
-        if (!cropping) return;
+        if (!cropping || isBusy) return;
         const id = newId();
+        setBusy(true);
         try {
             await saveLogo(id, logo);
         } catch {
             return setCropping({ ...cropping, error: NOT_SAVED });
+        } finally {
+            setBusy(false);
         }
         keepLogo(id, logo);
         setCropping(undefined);

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -39,6 +39,8 @@ export function ReorderList<Item>(props: ReorderListProps<Item>): ReactNode {
         moved.splice(to, 0, ...moved.splice(from, 1));
         onReorder(moved);
     };
+    // The list forgets a drag only when its order changes, and would take the next scroll for more of it.
+    const forgetDrag = useRef<() => void>(null);
     const mover = (item: Item, index: number, way: 'up' | 'down'): ReactElement => {
         const to = way === 'up' ? index - 1 : index + 1;
         return (
@@ -55,13 +57,20 @@ export function ReorderList<Item>(props: ReorderListProps<Item>): ReactNode {
         <DraggableFlatList
             data={items}
             keyExtractor={keyOf}
-            onDragEnd={({ from, to }) => from !== to && move(from, to)}
+            onAnimValInit={({ activeIndexAnim, spacerIndexAnim, touchTranslate }) => {
+                forgetDrag.current = () => {
+                    activeIndexAnim.set(-1);
+                    spacerIndexAnim.set(-1);
+                    touchTranslate.set(0);
+                };
+            }}
+            onDragEnd={({ from, to }) => (from === to ? forgetDrag.current?.() : move(from, to))}
             keyboardShouldPersistTaps="handled"
             initialNumToRender={6}
             maxToRenderPerBatch={2}
             windowSize={7}
             containerStyle={styles.fill}
-            style={styles.fill}
+            style={[styles.fill, Platform.OS === 'web' && UNPOSITIONED]}
             contentContainerStyle={[
                 COLUMN_STYLE,
                 { paddingTop: SPACE.sm, paddingBottom: underAddButton ? ADD_BUTTON_ROOM + bottom : SPACE.lg },
@@ -100,6 +109,9 @@ export function ReorderList<Item>(props: ReorderListProps<Item>): ReactNode {
 
 /** Or a browser takes a drag of the handle for a scroll. */
 const NO_SCROLL = { touchAction: 'none' } as ViewStyle;
+
+/** Or a browser takes the scroll off each card's measured place, and a drag goes astray once the list is scrolled. */
+const UNPOSITIONED: ViewStyle = { position: 'static', transform: 'none' };
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
