@@ -233,7 +233,7 @@ test.describe('the list', () => {
         await boardShows(board, { scene: 'ad', text: 'Bakery' });
     });
 
-    test('is reordered by a drag after it has been scrolled', async ({ demo }) => {
+    test('is reordered by a drag after it has been changed and scrolled', async ({ demo }) => {
         await tap(demo, 'open-ads');
         await makeAd(demo, 'Ad');
         for (let copy = 0; copy < 8; copy++) await demo.getByLabel('Duplicate Ad', { exact: true }).click();

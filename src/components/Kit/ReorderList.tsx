@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { Platform, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
+import DraggableFlatList, { type DraggableFlatListProps } from 'react-native-draggable-flatlist';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE, TOUCH, useTheme } from '../../theme';
@@ -9,6 +9,10 @@ import { ADD_BUTTON_ROOM } from './AddButton';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { COLUMN_STYLE } from './Screen';
+
+const isWeb = Platform.OS === 'web';
+
+type DragValues = Parameters<NonNullable<DraggableFlatListProps<unknown>['onAnimValInit']>>[0];
 
 interface ReorderListProps<Item> {
     /** Starts the test ids: `ad` gives `ad-row`, `ad-drag`, `ad-up` and `ad-down`. */
@@ -39,8 +43,18 @@ export function ReorderList<Item>(props: ReorderListProps<Item>): ReactNode {
         moved.splice(to, 0, ...moved.splice(from, 1));
         onReorder(moved);
     };
+    const drags = useRef<DragValues>(null);
     // The list forgets a drag only when its order changes, and would take the next scroll for more of it.
-    const forgetDrag = useRef<() => void>(null);
+    const forgetDrag = (): void => {
+        drags.current?.activeIndexAnim.set(-1);
+        drags.current?.spacerIndexAnim.set(-1);
+        drags.current?.touchTranslate.set(0);
+    };
+    // Only cards in view make way for a drag, and a browser misjudges which those are once cards have moved.
+    const letAllMakeWay = (): void => {
+        drags.current?.viewableIndexMin.set(0);
+        drags.current?.viewableIndexMax.set(Infinity);
+    };
     const mover = (item: Item, index: number, way: 'up' | 'down'): ReactElement => {
         const to = way === 'up' ? index - 1 : index + 1;
         return (
@@ -57,20 +71,15 @@ export function ReorderList<Item>(props: ReorderListProps<Item>): ReactNode {
         <DraggableFlatList
             data={items}
             keyExtractor={keyOf}
-            onAnimValInit={({ activeIndexAnim, spacerIndexAnim, touchTranslate }) => {
-                forgetDrag.current = () => {
-                    activeIndexAnim.set(-1);
-                    spacerIndexAnim.set(-1);
-                    touchTranslate.set(0);
-                };
-            }}
-            onDragEnd={({ from, to }) => (from === to ? forgetDrag.current?.() : move(from, to))}
+            onAnimValInit={(values) => (drags.current = values)}
+            onViewableItemsChanged={isWeb ? letAllMakeWay : undefined}
+            onDragEnd={({ from, to }) => (from === to ? forgetDrag() : move(from, to))}
             keyboardShouldPersistTaps="handled"
             initialNumToRender={6}
             maxToRenderPerBatch={2}
             windowSize={7}
             containerStyle={styles.fill}
-            style={[styles.fill, Platform.OS === 'web' && UNPOSITIONED]}
+            style={[styles.fill, isWeb && UNPOSITIONED]}
             contentContainerStyle={[
                 COLUMN_STYLE,
                 { paddingTop: SPACE.sm, paddingBottom: underAddButton ? ADD_BUTTON_ROOM + bottom : SPACE.lg },
@@ -90,7 +99,7 @@ export function ReorderList<Item>(props: ReorderListProps<Item>): ReactNode {
                                 aria-hidden
                                 tabIndex={-1}
                                 testID={`${kind}-drag`}
-                                style={[styles.handle, Platform.OS === 'web' && NO_SCROLL]}
+                                style={[styles.handle, isWeb && NO_SCROLL]}
                                 onPressIn={drag}
                             >
                                 <Icon name="drag-indicator" size={26} tone="quiet" />
