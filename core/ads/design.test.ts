@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { panelOf } from '../../test/pictures';
 import { isInside, overlaps } from '../model/box';
