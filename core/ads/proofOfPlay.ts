@@ -13,7 +13,7 @@ export function countsOf(counted: readonly PlayCount[], ads: readonly Named[]): 
     return [...own, ...counted.filter((count) => !ads.some(({ id }) => id === count.id))];
 }
 
-export interface Report {
+interface Report {
     board: string;
     counts: readonly PlayCount[];
     /** Epoch times, and the IANA zone that they are written in. */
