@@ -6,7 +6,7 @@ import {
     useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
+import { type ComponentType, type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { selectActiveBoardId } from '../redux/boardsSlice';
@@ -70,6 +70,8 @@ export function Navigation(): ReactNode {
     const store = useAppStore();
     const navigation = useNavigationContainerRef<Routes>();
     const [first] = useState(() => firstScreen(store.getState()));
+    // Home lies under the first screen, which does not wait for it.
+    const hasHome = useDeferredValue(true, first === null);
     useEffect(() => {
         const timer = setTimeout(() => void loadLaterParts(), LATER_PARTS_MS);
         return () => clearTimeout(timer);
@@ -111,6 +113,7 @@ export function Navigation(): ReactNode {
                         key={name}
                         name={name}
                         component={SCREENS[name][2]}
+                        layout={name === 'Home' && !hasHome ? () => <></> : undefined}
                         options={{
                             title: SCREENS[name][0],
                             ...(name === 'Scoreboard' && {
