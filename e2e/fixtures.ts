@@ -1,4 +1,5 @@
 /** What the browser tests share: real board processes, and the few taps that get a phone to a game. */
+import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 
 import { type BoardOptions, type BoardProcess, startBoard } from '../test/boardProcess';
@@ -79,3 +80,11 @@ export const texts = (board: BoardProcess) => async () => {
 
 export const boardShows = (board: BoardProcess, wanted: Record<string, unknown>) =>
     expect.poll(texts(board)).toMatchObject(wanted);
+
+/** What axe finds wrong with the page as it is, leaving out minor and moderate findings. */
+export async function seriousFindings(page: Page) {
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    return violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
