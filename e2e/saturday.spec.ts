@@ -21,7 +21,10 @@ test('a whole Saturday, on three devices and one board', async ({ page: tablet, 
         await tap(tablet, 'page-save', 'program-save', 'program-open');
         await back(tablet);
         await back(tablet);
-        const [download] = await Promise.all([tablet.waitForEvent('download'), tap(tablet, 'open-settings', 'backup-export')]);
+        const [download] = await Promise.all([
+            tablet.waitForEvent('download'),
+            tap(tablet, 'open-settings', 'backup-export'),
+        ]);
         return download.path();
     });
 
@@ -44,7 +47,16 @@ test('a whole Saturday, on three devices and one board', async ({ page: tablet, 
 
     const relief = await newPhone();
     await test.step('the seniors are handed over at three-quarter time', async () => {
-        await tap(scorer, 'new-game', 'sport-afl', 'home-add-6', 'period-next', 'away-plus', 'period-next', 'break-start');
+        await tap(
+            scorer,
+            'new-game',
+            'sport-afl',
+            'home-add-6',
+            'period-next',
+            'away-plus',
+            'period-next',
+            'break-start',
+        );
         await relief.goto(appUrl(board));
         await tap(relief, 'connect-found');
         await type(relief, { 'connect-code': board.code });

@@ -4,6 +4,12 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../App';
 
+// Jest has no `import()`.
+jest.mock('../src/later', () => ({
+    loadLaterParts: jest.fn(),
+    later: (pick) => pick(jest.requireActual('../src/laterParts')),
+}));
+
 const settle = () => act(() => jest.advanceTimersByTimeAsync(50));
 
 /** A first launch. */

@@ -10,6 +10,7 @@ import { newId } from '../../platform/ids';
 import { useAppStore } from '../../redux/hooks';
 import { programSaved, selectPrograms, selectProgramsById } from '../../redux/programsSlice';
 import { Button } from '../components/Kit/Button';
+import { GroupTitle } from '../components/Kit/Card';
 import { confirm } from '../components/Kit/confirm';
 import { IconButton } from '../components/Kit/IconButton';
 import { Line } from '../components/Kit/Line';
@@ -153,6 +154,7 @@ export function ProgramEditorScreen({ route, navigation }: ScreenProps<'ProgramE
                         {!canPin && preview}
                         <ProgramFields control={control} />
                         {pagesNameTeams(pages) && <TeamsRow />}
+                        {pages.length > 0 && <GroupTitle>Pages</GroupTitle>}
                     </>
                 }
                 footer={

@@ -13,6 +13,12 @@ interface CardProps {
     children: ReactNode;
 }
 
+export const GroupTitle = ({ children }: { children: string }): ReactNode => (
+    <Label size="small" tone="quiet" role="heading" style={[styles.aside, styles.title]}>
+        {children}
+    </Label>
+);
+
 /** A group of things on a screen, with a heading above it and a note below. */
 export function Card({ title, note, rows, children }: CardProps): ReactNode {
     const theme = useTheme();
@@ -25,11 +31,7 @@ export function Card({ title, note, rows, children }: CardProps): ReactNode {
         ));
     return (
         <View style={styles.group}>
-            {title !== undefined && (
-                <Label size="small" tone="quiet" role="heading" style={[styles.aside, styles.title]}>
-                    {title}
-                </Label>
-            )}
+            {title !== undefined && <GroupTitle>{title}</GroupTitle>}
             <View style={[styles.card, !rows && styles.padded, { backgroundColor: theme.card }]}>
                 {rows ? ruled() : children}
             </View>
@@ -45,7 +47,7 @@ export function Card({ title, note, rows, children }: CardProps): ReactNode {
 const styles = StyleSheet.create({
     group: { gap: SPACE.sm },
     aside: { paddingHorizontal: SPACE.lg },
-    title: { textTransform: 'uppercase', letterSpacing: 0.4 },
+    title: { marginTop: SPACE.sm, textTransform: 'uppercase', letterSpacing: 0.4 },
     card: { borderRadius: RADIUS.control, overflow: 'hidden' },
     padded: { padding: SPACE.lg, gap: SPACE.md },
     rule: { height: StyleSheet.hairlineWidth, marginLeft: SPACE.lg },
