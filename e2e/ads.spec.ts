@@ -1,13 +1,12 @@
 import { readFileSync } from 'node:fs';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 
 import { type DdpReceiver, startDdpReceiver } from '../test/ddpReceiver';
 import { halvesJpeg, halvesPng, type PictureFile } from '../test/pictureFiles';
 import { startRelay } from '../test/relay';
 
-import { back, boardShows, connect, expect, startGame, tap, test as base, type } from './fixtures';
+import { back, boardShows, connect, expect, seriousFindings, startGame, tap, test as base, type } from './fixtures';
 
 const test = base.extend<{ leds: DdpReceiver }>({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
@@ -374,10 +373,7 @@ test.describe('proof of play', () => {
 
 for (const colorScheme of ['light', 'dark'] as const) {
     test(`the screens have no serious access faults in ${colorScheme}`, async ({ phone }) => {
-        const check = async () => {
-            const { violations } = await new AxeBuilder({ page: phone }).analyze();
-            expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
-        };
+        const check = async () => expect(await seriousFindings(phone)).toEqual([]);
         await phone.emulateMedia({ colorScheme });
         await tap(phone, 'open-ads', 'ad-new');
         await type(phone, { 'ad-name': 'Bakery', 'ad-text': 'Hot pies' });

@@ -1,6 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
-import { appUrl, back, boardShows, connect, expect, startGame, tap, test, type } from './fixtures';
+import { appUrl, back, boardShows, connect, expect, seriousFindings, startGame, tap, test, type } from './fixtures';
 import { previewReads, programOf, send, signModeWith, textPage } from './signHelpers';
 
 test('a message stays until it is taken down, and is one tap away afterwards', async ({ phone, board }) => {
@@ -110,10 +108,7 @@ test('a red board offers only the reds that can be seen', async ({ page, newBoar
 
 for (const colorScheme of ['light', 'dark'] as const) {
     test(`Sign mode and the editor have no serious access faults in ${colorScheme}`, async ({ demo }) => {
-        const check = async () => {
-            const { violations } = await new AxeBuilder({ page: demo }).analyze();
-            expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
-        };
+        const check = async () => expect(await seriousFindings(demo)).toEqual([]);
         await demo.emulateMedia({ colorScheme });
         await signModeWith(demo, { programs: [programOf('Welcome', [textPage('Hi {away}'), textPage('Bye')], 90)] });
         await send(demo, 'Sent');

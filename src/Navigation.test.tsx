@@ -1,8 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { openApp, press } from '../test/app';
 
 const GAME = ['mode-simple', 'sport-cricket'];
+
+/** Pictures are drawn only once they have been given room. */
+const layOut = () =>
+    act(async () => {
+        const event = { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 180 } } };
+        for (const { props } of screen.root.findAll(({ type }) => typeof type === 'string')) props.onLayout?.(event);
+    });
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -29,10 +36,9 @@ test.each([
 ])('%s renders with no error', async (_, taps, part) => {
     const errors = jest.spyOn(console, 'error');
     await openApp();
-    await press('connect-demo', ...taps);
-    // Pictures are drawn only once they have been given room.
-    for (const view of screen.root.findAll(({ type, props }) => typeof type === 'string' && props.onLayout)) {
-        fireEvent(view, 'layout', { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 180 } } });
+    for (const id of ['connect-demo', ...taps]) {
+        await press(id);
+        await layOut();
     }
     expect((typeof part === 'string' ? screen.getAllByTestId(part) : screen.getAllByText(part))[0]).toBeOnTheScreen();
     expect(errors.mock.calls).toEqual([]);

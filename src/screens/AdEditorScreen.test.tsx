@@ -3,12 +3,6 @@ import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-i
 
 import { openApp, press } from '../../test/app';
 
-// Jest has no `import()`.
-jest.mock('../later', () => ({
-    loadLaterParts: jest.fn(),
-    later: (pick) => pick(jest.requireActual('../laterParts')),
-}));
-
 const setAccess = (status) => jest.mocked(getMediaLibraryPermissionsAsync).mockResolvedValue({ status });
 
 async function openEditor(access) {
