@@ -73,8 +73,13 @@ test('one tab keeps the score at a time, and a tap in the moment of handover is 
     await tap(first, 'home-plus');
     // This tap comes as the other tab asks for the storage, before the app hears of that.
     await first.addInitScript(() => {
-        new BroadcastChannel('led-scoreboard-tab').onmessage = ({ data }) =>
-            data === 'claimed' && document.querySelector<HTMLElement>('[data-testid=home-plus]')?.click();
+        const tapOnce = () => document.querySelector<HTMLElement>('[data-testid=home-plus]')?.click();
+        window.BroadcastChannel = class extends BroadcastChannel {
+            constructor(name: string) {
+                super(name);
+                this.addEventListener('message', tapOnce, { once: true });
+            }
+        };
     });
     await isSaved(first, 1);
     await first.reload();

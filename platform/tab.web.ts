@@ -1,9 +1,10 @@
 import type * as Phone from './tab';
 
-/** Names the channel between tabs, and the stored mark that spares a tab on its own any wait. */
+/** Names the channel between tabs, and the stored mark of the tab that writes. */
 const NAME = 'led-scoreboard-tab';
 /** A tab that is frozen, or has crashed, does not answer. */
 const HANDOVER_MS = 1000;
+const LOOK_MS = 20;
 
 /**
  * Makes this tab the one that writes, and resolves once the tab that did so has saved. `onAsked` is called when another
@@ -11,12 +12,12 @@ const HANDOVER_MS = 1000;
  */
 export const claimStorage: typeof Phone.claimStorage = async (onAsked) => {
     const channel = new BroadcastChannel(NAME);
-    await new Promise<void>((resolve) => {
-        channel.onmessage = ({ data }) => (data === 'claimed' ? onAsked() : resolve());
-        channel.postMessage('claimed');
-        if (localStorage.getItem(NAME) === null) resolve();
-        else setTimeout(resolve, HANDOVER_MS);
-    });
+    channel.onmessage = onAsked;
+    channel.postMessage('claimed');
+    // A message can overtake another tab's writes. The removal of its mark cannot.
+    for (let waitedMs = 0; waitedMs < HANDOVER_MS && localStorage.getItem(NAME) !== null; waitedMs += LOOK_MS) {
+        await new Promise((resolve) => setTimeout(resolve, LOOK_MS));
+    }
     const mark = String(Math.random());
     const unmark = (): void => {
         if (localStorage.getItem(NAME) === mark) localStorage.removeItem(NAME);
@@ -30,7 +31,6 @@ export const claimStorage: typeof Phone.claimStorage = async (onAsked) => {
     return () => {
         removeEventListener('pagehide', unmark);
         unmark();
-        channel.postMessage('released');
         channel.close();
     };
 };

@@ -97,9 +97,9 @@ export async function runFaults(seed: number, count: number): Promise<{ fault: F
     async function powerCut(damage: boolean): Promise<void> {
         await board.kill();
         relay.refuse();
-        const files = readdirSync(board.data).filter((name) => !name.startsWith('identity'));
-        const victim = below(1e9) % files.length;
-        if (damage) truncateSync(join(board.data, files.sort()[victim]), 20);
+        const kind = ['state', 'state', 'content', 'logo'][below(4)];
+        const torn = readdirSync(board.data).filter((name) => damage && name.startsWith(kind));
+        for (const name of torn) truncateSync(join(board.data, name), 20);
         await tapAway();
         await board.restart();
         const held = effectsIn((await witness.look()).status);

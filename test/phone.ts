@@ -19,7 +19,6 @@ import { until } from './rawPhone';
 export class MemoryKeyValues implements KeyValueStore {
     failReads = false;
     failWrites = false;
-    readDelayMs = 0;
     writeDelayMs = 0;
     /** Called with the entries of each write that succeeds. */
     onWrite?: (entries: readonly (readonly [string, string])[]) => void;
@@ -29,7 +28,6 @@ export class MemoryKeyValues implements KeyValueStore {
     getAllKeys = async () => Object.keys(this.values);
 
     getItem = async (key: string) => {
-        if (this.readDelayMs) await sleep(this.readDelayMs);
         if (this.failReads) throw new Error('The read failed');
         return this.values[key] ?? null;
     };

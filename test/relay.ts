@@ -8,8 +8,6 @@ export interface Relay {
     to: number;
     /** How long bytes take, each way. They keep their order. */
     delayMs: number;
-    /** All that has been passed on to the board's end, counted in bytes. */
-    bytesUp: number;
     /** Closes every connection, as a router that restarts does. */
     cut(): void;
     /** From now on nothing gets through, or with 'down' only what phones send, and neither end is told. */
@@ -37,12 +35,7 @@ export async function startRelay(board: { port: number }): Promise<Relay> {
             if (!isDead) queue = queue.then(() => due).then(deliver);
         };
         sockets.add(from.setNoDelay());
-        from.on('data', (chunk) =>
-            later(() => {
-                if (way === 'up') relay.bytesUp += chunk.length;
-                to.write(chunk);
-            }),
-        );
+        from.on('data', (chunk) => later(() => to.write(chunk)));
         from.on('error', () => undefined);
         from.on('close', () => {
             sockets.delete(from);
@@ -62,7 +55,6 @@ export async function startRelay(board: { port: number }): Promise<Relay> {
         port: (server.address() as AddressInfo).port,
         to: board.port,
         delayMs: 0,
-        bytesUp: 0,
         cut: () => sockets.forEach((socket) => socket.destroy()),
         swallow(way = 'both') {
             swallowed = way === 'both' ? ['up', 'down'] : ['down'];
