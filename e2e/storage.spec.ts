@@ -101,3 +101,14 @@ test('a tab that has crashed does not keep the app from opening', async ({ demo,
     await demo.goto(appUrl(board));
     await expect(demo.getByTestId('mode-simple').or(demo.getByTestId('connect-demo')).last()).toBeVisible();
 });
+
+test('a tab out of view leaves no mark for the next one to wait on', async ({ demo }) => {
+    const markWhen = (hidden: boolean) =>
+        demo.evaluate((value) => {
+            Object.defineProperty(document, 'hidden', { value, configurable: true });
+            document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+            return localStorage.getItem('led-scoreboard-tab');
+        }, hidden);
+    expect(await markWhen(true)).toBeNull();
+    expect(await markWhen(false)).not.toBeNull();
+});

@@ -22,13 +22,20 @@ export const claimStorage: typeof Phone.claimStorage = async (onAsked) => {
     const unmark = (): void => {
         if (localStorage.getItem(NAME) === mark) localStorage.removeItem(NAME);
     };
-    try {
-        localStorage.setItem(NAME, mark);
-    } catch {
-        // Full storage must still open. The next tab then takes over without waiting.
-    }
+    // A hidden tab has saved already, and a phone may end it without a word, which would leave its mark behind.
+    const markIfInView = (): void => {
+        if (document.hidden) return unmark();
+        try {
+            localStorage.setItem(NAME, mark);
+        } catch {
+            // Full storage must still open. The next tab then takes over without waiting.
+        }
+    };
+    markIfInView();
+    addEventListener('visibilitychange', markIfInView);
     addEventListener('pagehide', unmark);
     return () => {
+        removeEventListener('visibilitychange', markIfInView);
         removeEventListener('pagehide', unmark);
         unmark();
         channel.close();
