@@ -6,7 +6,8 @@ import type { BoardClient, ClientEvents } from '../link/boardClient';
 import type { Sync } from '../link/sync';
 
 import type { linkSlice } from './linkSlice';
-import type { KeyValueStore, Storage } from './storage';
+import type { KeyValueStore } from './pieces';
+import type { Storage } from './storage';
 import type { StoredState } from './storedSlices';
 
 export type RootState = StoredState & { link: ReturnType<typeof linkSlice.reducer> };

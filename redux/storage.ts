@@ -2,12 +2,10 @@
  * Reading and writing the stored slices. redux-persist's own storage handling overwrites saved data with empty state after
  * a failed read, and hides a failed write, so it is given this in its place.
  */
-import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
 
+import { inPieces, type KeyValueStore } from './pieces';
 import { SLICE_NAMES, type SliceName, STORED_SLICES, type StoredState } from './storedSlices';
-
-export type KeyValueStore = Pick<AsyncStorageStatic, 'getAllKeys' | 'getItem' | 'multiSet' | 'multiRemove'>;
 
 const RETRY_MS = 2000;
 
@@ -34,6 +32,7 @@ export class UnreadableError extends Error {
 }
 
 export class Storage {
+    private readonly device: KeyValueStore;
     private readonly keys = new Map<SliceName, string>();
     /** What the device is known to hold, by key. */
     private readonly written = new Map<string, string>();
@@ -46,7 +45,9 @@ export class Storage {
     hasUnreadableCopy = false;
     onFailure: (failed: boolean) => void = () => undefined;
 
-    constructor(private readonly device: KeyValueStore) {}
+    constructor(device: KeyValueStore) {
+        this.device = inPieces(device);
+    }
 
     /** Every slice that has been stored, except those to start `fresh`. Throws an `UnreadableError`. */
     async read(fresh: readonly SliceName[] = []): Promise<Partial<StoredState>> {
@@ -107,10 +108,17 @@ export class Storage {
             }
         } catch {
             failed = true;
+            await this.rollBack().catch(() => undefined);
             if (!this.isClosed) this.retry = setTimeout(() => void this.flush(), RETRY_MS);
         }
         this.writing = undefined;
         if (failed !== this.failed) this.onFailure((this.failed = failed));
+    }
+
+    /** A browser that is full takes some keys of a write and refuses others, which could leave a game under neither. */
+    private async rollBack(): Promise<void> {
+        const before = [...this.written].filter(([key]) => this.unwritten.has(key));
+        if (this.unwritten.size > 1 && before.length > 0) await this.device.multiSet(before);
     }
 
     async dropUnreadableCopies(): Promise<void> {

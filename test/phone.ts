@@ -8,8 +8,8 @@ import type { Address } from '../link/address';
 import { NetworkClient } from '../link/networkClient';
 import { addBoard } from '../redux/boardActions';
 import { demoSwitched } from '../redux/boardsSlice';
+import type { KeyValueStore } from '../redux/pieces';
 import type { Device, Dispatch, RootState } from '../redux/state';
-import type { KeyValueStore } from '../redux/storage';
 import { openStore, type OpenStore } from '../redux/store';
 import type { SliceName } from '../redux/storedSlices';
 

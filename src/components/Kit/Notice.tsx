@@ -36,7 +36,7 @@ export function Notice({ icon, text, calm, action, testID }: NoticeProps): React
             {action && (
                 <Tap
                     testID={action.testID}
-                    style={[styles.action, { backgroundColor: ink }]}
+                    style={[styles.action, { backgroundColor: ink, borderColor: ground }]}
                     onPress={() => action.onPress()}
                 >
                     <Label size="note" colour={ground} maxFontSizeMultiplier={1.3} style={styles.bold}>
@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
     },
     text: { flex: 1, fontWeight: '600', paddingVertical: SPACE.xs, paddingRight: SPACE.xs },
-    action: { alignSelf: 'stretch', paddingHorizontal: SPACE.md },
+    action: { alignSelf: 'stretch', paddingHorizontal: SPACE.md, borderWidth: SPACE.xs, borderRadius: RADIUS.control },
     bold: { fontWeight: '700' },
 });
