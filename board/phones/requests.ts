@@ -8,6 +8,9 @@ import { Refusal } from '../../core/protocol/refusal';
 /** The one part of a hello that every version of the protocol keeps. */
 const anyHelloSchema = z.object({ type: z.literal('hello'), protocol: z.int() });
 
+/** Every tap waits for this check, and the first ones most. */
+const compiledRequestSchema = z.compile(requestSchema);
+
 export function readJson(text: string): unknown {
     try {
         return JSON.parse(text);
@@ -17,7 +20,7 @@ export function readJson(text: string): unknown {
 }
 
 export function readRequest(json: unknown): Request {
-    const { data, error } = requestSchema.safeParse(json);
+    const { data, error } = compiledRequestSchema.safeParse(json);
     if (data && data.type !== 'hello') return data;
     const protocol = anyHelloSchema.safeParse(json).data?.protocol ?? PROTOCOL_VERSION;
     if (protocol > PROTOCOL_VERSION)
