@@ -72,7 +72,8 @@ export function SlideView({ slide, style, glow, label, testID, overlay }: SlideV
 export function usePictureRoom(maxHeight: number): ViewStyle {
     const { widthPx, heightPx } = useAppSelector(selectPanel);
     const shape = widthPx / heightPx;
-    return { width: '100%', maxWidth: maxHeight * shape, aspectRatio: shape, alignSelf: 'center' };
+    // A phone takes the height from the whole width, before `maxWidth` has narrowed it.
+    return { width: '100%', maxWidth: maxHeight * shape, maxHeight, aspectRatio: shape, alignSelf: 'center' };
 }
 
 const styles = StyleSheet.create({
