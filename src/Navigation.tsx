@@ -99,6 +99,8 @@ export function Navigation(): ReactNode {
                     headerTitleAlign: 'center',
                     headerShadowVisible: false,
                     headerBackButtonDisplayMode: 'minimal',
+                    // From iOS 26 a swipe anywhere goes back, which would take a slider's or a canvas's drag.
+                    fullScreenGestureEnabled: false,
                     headerTintColor: theme.accent,
                     headerTitleStyle: { color: theme.text, fontWeight: '700' },
                     ...(isWeb && {
