@@ -10,6 +10,7 @@ import { PHOTO_LIMITS } from '../../../platform/photoRules';
 import { isPhotoAccessDenied, pickPhoto } from '../../../platform/photos';
 import { keepLogo } from '../../hooks/useLogos';
 import { Notice } from '../Kit/Notice';
+import { untilClosed } from '../Kit/untilClosed';
 
 import { CropDialog } from './CropDialog';
 
@@ -54,7 +55,12 @@ export function useLogoPicker(backgroundFor: (logo: Logo) => string = () => BLAC
     const pick = async (onPicked: OnPicked): Promise<void> => {
         setProblem(undefined);
         setBusy(true);
-        const photo = await pickPhoto().finally(() => setBusy(false));
+        const photo = await pickPhoto()
+            .then(async (picked) => {
+                if (picked && 'bitmap' in picked) await untilClosed('picker');
+                return picked;
+            })
+            .finally(() => setBusy(false));
         if (!photo) return;
         if ('bitmap' in photo) setCropping({ bitmap: photo.bitmap, onPicked });
         else if (photo.problem === 'denied') setDenied(true);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { type Game, SIDES } from '../../../core/model/game';
@@ -7,16 +7,23 @@ import { periodEntries, scoringOf } from '../../../core/model/scoring';
 import { DIGITS, SPACE, useTheme } from '../../theme';
 import { Label, TIGHT } from '../Kit/Label';
 
+/** Of one height whatever its text, so that the rows line up across the columns. */
+const Cell = (props: ComponentProps<typeof Label>): ReactNode => (
+    <View style={styles.cell}>
+        <Label {...TIGHT} {...props} />
+    </View>
+);
+
 function Column({ heading, cells, strong }: { heading: string; cells: string[]; strong?: boolean }): ReactNode {
     return (
         <View accessible aria-label={`${heading}: ${cells.join(' to ')}`} role="group" style={styles.column}>
-            <Label size="small" tone="quiet" {...TIGHT} style={styles.cell}>
+            <Cell size="small" tone="quiet">
                 {heading}
-            </Label>
+            </Cell>
             {cells.map((cell, index) => (
-                <Label key={index} size={strong ? 'heading' : 'body'} {...TIGHT} style={[styles.cell, DIGITS]}>
+                <Cell key={index} size={strong ? 'heading' : 'body'} style={DIGITS}>
                     {cell || '–'}
-                </Label>
+                </Cell>
             ))}
         </View>
     );
@@ -31,9 +38,7 @@ export function PeriodTable({ game }: { game: Game }): ReactNode {
             <View style={styles.names}>
                 {SIDES.map((side) => (
                     <View key={side} style={[styles.name, { borderLeftColor: game[`${side}Colour`] }]}>
-                        <Label size="strong" {...TIGHT} style={styles.cell}>
-                            {game[`${side}Name`]}
-                        </Label>
+                        <Cell size="strong">{game[`${side}Name`]}</Cell>
                     </View>
                 ))}
             </View>
@@ -63,6 +68,6 @@ const styles = StyleSheet.create({
     name: { borderLeftWidth: 5, paddingHorizontal: SPACE.sm },
     periods: { flexGrow: 1, justifyContent: 'flex-end' },
     column: { alignItems: 'center', paddingHorizontal: 6 },
-    cell: { lineHeight: 28 },
+    cell: { height: 28, justifyContent: 'center' },
     total: { borderLeftWidth: StyleSheet.hairlineWidth, marginLeft: SPACE.xs },
 });

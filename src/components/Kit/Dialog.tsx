@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FIXED, RADIUS, SPACE, useTheme } from '../../theme';
 
 import { Button } from './Button';
+import { FormScroll } from './FocusScroll';
 import { Label } from './Label';
 import { Line } from './Line';
 
@@ -43,12 +44,12 @@ export function Dialog({
                         { backgroundColor: theme.card, marginTop: top + SPACE.md, marginBottom: bottom + SPACE.md },
                     ]}
                 >
-                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                    <FormScroll keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                         <Label size="heading" role="heading">
                             {title}
                         </Label>
                         {children}
-                    </ScrollView>
+                    </FormScroll>
                     <Line style={styles.buttons}>
                         <Button grow label={cancelLabel} testID="cancel" onPress={onClose} />
                         {action && (

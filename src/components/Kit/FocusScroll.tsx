@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from 'react';
-import { type HostInstance, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { type HostInstance, Platform, ScrollView, type ScrollViewProps, View } from 'react-native';
 
 /** Shows a field's label too. */
 const LABEL_ROOM = 24;
@@ -19,7 +19,11 @@ export function FocusScroll({ contentContainerStyle, children, ...rest }: Scroll
                 ref={content}
                 collapsable={false}
                 style={contentContainerStyle}
-                onFocus={({ target }) => (focused.current = target as HostInstance)}
+                onFocus={(event) => {
+                    // A dialog's field is no business of the screen behind it.
+                    event.stopPropagation();
+                    focused.current = event.target as HostInstance;
+                }}
                 onBlur={() => (focused.current = null)}
             >
                 {children}
@@ -27,3 +31,6 @@ export function FocusScroll({ contentContainerStyle, children, ...rest }: Scroll
         </ScrollView>
     );
 }
+
+/** What a form scrolls in. Android and browsers bring the field into view by themselves. */
+export const FormScroll = Platform.OS === 'ios' ? FocusScroll : ScrollView;

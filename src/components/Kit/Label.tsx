@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { type Tone, TYPE, useTheme } from '../../theme';
 
@@ -18,3 +18,10 @@ export function Label({ size = 'body', tone = 'text', colour, style, ...rest }: 
 
 /** For text in a control that cannot grow, as on the scoring screen. */
 export const TIGHT = { numberOfLines: 1, maxFontSizeMultiplier: 1.2, adjustsFontSizeToFit: true } satisfies TextProps;
+
+/**
+ * The style of one line of `TIGHT` text. Only a browser is given the height: a phone shrinks the letters until the line
+ * fits, and a line of a set height that is too tall for its room would take them down to 4 points.
+ */
+export const tightLine = (lineHeight: number): TextStyle =>
+    Platform.OS === 'web' ? { lineHeight } : { flexShrink: 1, includeFontPadding: false };

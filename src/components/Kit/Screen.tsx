@@ -1,12 +1,13 @@
 import { useHeaderHeight } from '@react-navigation/elements';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN, SPACE } from '../../theme';
 import { LinkNotices } from '../Link/LinkNotices';
 
 import { ADD_BUTTON_ROOM } from './AddButton';
+import { FormScroll } from './FocusScroll';
 
 /** The centred, padded column that a screen's content keeps to. */
 export const COLUMN_STYLE: ViewStyle = {
@@ -47,7 +48,7 @@ export function Screen({ top, bottom, floating, list, quiet, children }: ScreenP
             {list ? (
                 <View style={styles.fill}>{children}</View>
             ) : (
-                <ScrollView
+                <FormScroll
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={[
                         COLUMN_STYLE,
@@ -56,7 +57,7 @@ export function Screen({ top, bottom, floating, list, quiet, children }: ScreenP
                     ]}
                 >
                     {children}
-                </ScrollView>
+                </FormScroll>
             )}
             {bottom && (
                 <View style={[COLUMN_STYLE, styles.bottom, { paddingBottom: insets.bottom + SPACE.sm }]}>{bottom}</View>

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type FocusEvent, Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { RADIUS, SPACE, TOUCH, TYPE, useTheme } from '../../theme';
 
@@ -23,6 +23,9 @@ export function TextField({ label, error, hint, grow, style, ...input }: TextFie
         backgroundColor: theme.ground,
         borderColor: error ? theme.danger : theme.line,
     };
+    // iOS heeds `selectTextOnFocus` only in a call of `focus()`, so a typed score would be added to the end of the old one.
+    const selectAll = ({ currentTarget }: FocusEvent): void =>
+        (currentTarget as TextInput).setSelection(0, input.value?.length ?? 0);
     return (
         <View style={[styles.field, grow && styles.grow]}>
             <Label size="small" tone="quiet">
@@ -33,6 +36,7 @@ export function TextField({ label, error, hint, grow, style, ...input }: TextFie
                 placeholderTextColor={theme.quiet}
                 maxFontSizeMultiplier={2}
                 style={[styles.input, input.multiline && styles.tall, colours, style]}
+                onFocus={Platform.OS === 'ios' && input.selectTextOnFocus ? selectAll : undefined}
                 {...input}
             />
             {!!(error ?? hint) && (
@@ -71,8 +75,12 @@ export function FormField<Values extends FieldValues, Output>({
     );
 }
 
-/** For a field that takes a whole number. */
-export const NUMERIC = { inputMode: 'numeric', selectTextOnFocus: true } satisfies TextInputProps;
+/** For a field that takes a whole number. Such fields are narrow, so their digits grow less than other text. */
+export const NUMERIC = {
+    inputMode: 'numeric',
+    selectTextOnFocus: true,
+    maxFontSizeMultiplier: 1.3,
+} satisfies TextInputProps;
 
 const styles = StyleSheet.create({
     field: { gap: SPACE.xs },

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { Dialog } from './Dialog';
 import { Label } from './Label';
+import { untilClosed } from './untilClosed';
 
 interface Question {
     title: string;
@@ -28,7 +29,7 @@ export function ConfirmHost(): ReactNode {
     if (!asked) return null;
     const close = (yes: boolean): void => {
         setAsked(null);
-        asked.answer(yes);
+        void untilClosed('dialog').then(() => asked.answer(yes));
     };
     const { title, text, yes, no, danger } = asked;
     const action =

@@ -91,6 +91,8 @@ function AdsKey(): ReactNode {
 
 /** The board's siren is renewed while the key is held, so it stops by itself if the phone is lost. */
 const SIREN = { lastsMs: 700, renewMs: 250 };
+/** A screen reader has no hold, so its double tap gives a blast of this length. */
+const BLAST_MS = 1500;
 
 function SirenKey(): ReactNode {
     const dispatch = useAppDispatch();
@@ -108,6 +110,11 @@ function SirenKey(): ReactNode {
             wantSiren('button', false);
         };
     }, [isHeld, dispatch]);
+    const blast = (): void => {
+        if (!isOn || isHeld) return;
+        setHeld(true);
+        setTimeout(() => setHeld(false), BLAST_MS);
+    };
     return (
         <Key
             icon={isOn ? 'volume-up' : 'volume-off'}
@@ -120,6 +127,10 @@ function SirenKey(): ReactNode {
             delayLongPress={150}
             onLongPress={() => setHeld(true)}
             onPressOut={() => setHeld(false)}
+            // VoiceOver's double tap is the first of these, and TalkBack's the second.
+            onAccessibilityTap={blast}
+            onAccessibilityAction={blast}
+            accessibilityActions={[{ name: 'activate', label: 'Sound the siren' }]}
         />
     );
 }

@@ -5,7 +5,7 @@ import { type ClockFace, flashAt } from '../../../core/model/clockFace';
 import type { Game } from '../../../core/model/game';
 import { useTimed } from '../../hooks/useTimed';
 import { DIGITS } from '../../theme';
-import { Label } from '../Kit/Label';
+import { Label, TIGHT, tightLine } from '../Kit/Label';
 
 interface ClockReadingProps {
     game: Game;
@@ -26,12 +26,12 @@ export function ClockReading({ game, face, size, colour, testID }: ClockReadingP
             [game, face],
         ),
     );
-    const look = { fontSize: size, lineHeight: size * 1.1, opacity: lit ? 1 : 0.25 };
+    const look = { fontSize: size, ...tightLine(size * 1.1), opacity: lit ? 1 : 0.25 };
     return (
-        <Label colour={colour} allowFontScaling={false} testID={testID} style={[styles.digits, look]}>
+        <Label {...TIGHT} colour={colour} allowFontScaling={false} testID={testID} style={[styles.digits, look]}>
             {text}
         </Label>
     );
 }
 
-const styles = StyleSheet.create({ digits: { ...DIGITS, fontWeight: '800', includeFontPadding: false } });
+const styles = StyleSheet.create({ digits: { ...DIGITS, fontWeight: '800' } });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { inkOn } from '../../../core/draw/colour';
 import { DIGITS, RADIUS, TOUCH, useTheme } from '../../theme';
 import { Icon, type IconName } from '../Kit/Icon';
-import { Label, TIGHT } from '../Kit/Label';
+import { Label, TIGHT, tightLine } from '../Kit/Label';
 import { Tap, type TapProps } from '../Kit/Tap';
 
 /** The space between the scoring screen's controls. */
@@ -46,7 +46,7 @@ export function Key({
                     {...TIGHT}
                     colour={ink}
                     testID={faceID}
-                    style={[styles.face, { fontSize: faceSize, lineHeight: Math.min(faceSize * 1.15, TOUCH) }]}
+                    style={[styles.face, { fontSize: faceSize }, tightLine(Math.min(faceSize * 1.15, TOUCH))]}
                 >
                     {face}
                 </Label>

@@ -1,19 +1,24 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LIMITS } from '../../../core/model/limits';
 import { stageName } from '../../../core/model/periods';
 import { isInningsOver } from '../../../core/model/scoring/innings';
 import { setWinner } from '../../../core/model/scoring/sets';
-import { DIGITS } from '../../theme';
+import { DIGITS, TOUCH } from '../../theme';
 import { IconButton } from '../Kit/IconButton';
 import { Label, TIGHT } from '../Kit/Label';
 
 import { useGame, useMove } from './useGame';
 
+const NAME_WIDTH = 100;
+/** What the header keeps at each end for its own buttons. A phone's header lets a wider title run under them. */
+const HEADER_END = 80;
+
 /** The scoring screen's title: the period, with an arrow each way. */
 export function PeriodStepper(): ReactNode {
     const move = useMove();
+    const maxWidth = Math.max(NAME_WIDTH, useWindowDimensions().width - 2 * (HEADER_END + TOUCH));
     const stage = useGame((game) => ({
         name: stageName(game).long,
         period: game.period,
@@ -31,7 +36,13 @@ export function PeriodStepper(): ReactNode {
                 disabled={stage.isFinished || stage.period === 1}
                 onPress={() => move({ type: 'previousPeriod' })}
             />
-            <Label size="heading" {...TIGHT} role="heading" testID="period" style={styles.name}>
+            <Label
+                size="heading"
+                {...TIGHT}
+                role="heading"
+                testID="period"
+                style={[styles.name, Platform.OS !== 'web' && { maxWidth }]}
+            >
                 {stage.name}
             </Label>
             <IconButton
@@ -48,5 +59,5 @@ export function PeriodStepper(): ReactNode {
 
 const styles = StyleSheet.create({
     stepper: { flexDirection: 'row', alignItems: 'center' },
-    name: { ...DIGITS, minWidth: 100, textAlign: 'center' },
+    name: { ...DIGITS, minWidth: NAME_WIDTH, textAlign: 'center' },
 });

@@ -50,7 +50,8 @@ function Score({ side, name, ink }: { side: Side; name: string; ink: string }): 
                     colour={ink}
                     allowFontScaling={false}
                     testID={`${side}-score`}
-                    style={[styles.digits, { fontSize, lineHeight: fontSize }]}
+                    // The margins keep a phone with wide digits from wrapping the last one out of sight.
+                    style={[styles.digits, { fontSize, lineHeight: fontSize, marginHorizontal: -fontSize }]}
                 >
                     {headline}
                 </Label>

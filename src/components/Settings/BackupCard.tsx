@@ -9,6 +9,7 @@ import { Button } from '../Kit/Button';
 import { Card } from '../Kit/Card';
 import { confirm } from '../Kit/confirm';
 import { Notice } from '../Kit/Notice';
+import { untilClosed } from '../Kit/untilClosed';
 
 import { describeMerge, describeReplaced } from './describeMerge';
 
@@ -57,6 +58,7 @@ export function BackupCard(): ReactNode {
         if (!file) return null;
         if ('tooLarge' in file) throw new BackupError(TOO_LARGE);
         setWorking('import');
+        await untilClosed('picker');
         const merge = await dispatch(importBackup(file.text, mayReplace));
         return { text: merge ? describeMerge(merge) : 'Nothing was imported.', isWell: true };
     };
