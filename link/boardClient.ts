@@ -56,6 +56,7 @@ export interface BoardClient {
     sendMessage(wish: WishOf<'message'>): Promise<void>;
     startProgram(wish: WishOf<'startProgram'>, transfer: Transfer): Promise<void>;
     stopProgram(wish: WishOf<'stopProgram'>): Promise<void>;
+    dropGame(wish: WishOf<'dropGame'>): Promise<void>;
     setBrightness(wish: WishOf<'brightness'>): Promise<void>;
     uploadSchedule(wish: WishOf<'schedule'>): Promise<void>;
     clean(wish: WishOf<'clean'>): Promise<void>;

@@ -146,6 +146,7 @@ export abstract class CommandClient implements BoardClient {
     readonly showScores = this.tell;
     readonly sendMessage = this.tell;
     readonly stopProgram = this.tell;
+    readonly dropGame = this.tell;
     readonly setBrightness = this.tell;
     readonly uploadSchedule = this.tell;
     readonly clean = this.tell;

@@ -16,6 +16,8 @@ function send(client: BoardClient, wish: Wish, transfer: Transfer): Promise<void
             return client.startProgram(wish, transfer);
         case 'stopProgram':
             return client.stopProgram(wish);
+        case 'dropGame':
+            return client.dropGame(wish);
         case 'brightness':
             return client.setBrightness(wish);
         case 'schedule':

@@ -1,5 +1,7 @@
 import { Phone } from '../test/phone';
+import { until } from '../test/rawPhone';
 
+import { wish } from './boardActions';
 import { deleteGame, playMove, resumeGame, setTeam, startGame, undo } from './gameActions';
 import { selectFinishedGames, selectUnfinishedGames } from './selectors';
 
@@ -59,4 +61,16 @@ test('a team is remembered once, with its latest colour', () => {
     phone.dispatch(setTeam('away', { name: 'Away', colour: '#ffffff' }));
     phone.dispatch(setTeam('away', { name: 'TIGERS', colour: '#222226' }));
     expect(phone.state.teams.teams).toEqual([{ name: 'TIGERS', colour: '#222226' }]);
+});
+
+test('a deleted game does not come back when the program over it ends', async () => {
+    phone.dispatch(startGame('soccer'));
+    const page = { type: 'text', text: 'Hi', colour: '#ffffff', scroll: false, durationSec: 5 };
+    const program = { id: 'p', name: 'P', pages: [page], runMinutes: null, state: 'idle' };
+    phone.dispatch(wish({ type: 'startProgram', sign: { program, ads: [], teams: { home: 'A', away: 'B' } } }));
+    await until(() => phone.state.link.status.scene === 'program');
+    phone.dispatch(deleteGame(phone.state.play.game.id));
+    phone.dispatch(wish({ type: 'stopProgram' }));
+    await until(() => phone.state.link.status.scene !== 'program');
+    expect(phone.state.link.status).toMatchObject({ scene: 'blank', game: null });
 });

@@ -2,7 +2,7 @@
 import { DEFAULT_TEAMS, type Game, newGame, type Setup, type Side } from '../core/model/game';
 import type { Layout } from '../core/model/layout';
 import type { Move } from '../core/model/moves';
-import { makeMove, type Play, undoMove } from '../core/model/play';
+import { makeMove, type Play, redoMoves, undoMove } from '../core/model/play';
 import type { SportKey } from '../core/model/sport';
 import type { Team } from '../core/model/team';
 import { newId } from '../platform/ids';
@@ -34,9 +34,17 @@ export const undo =
     (dispatch, getState, { device }) => {
         const { play, olderSteps } = getState();
         if (!play.game) return;
-        const next = undoMove({ game: play.game, steps: play.steps }, device.now());
+        const next = undoMove({ game: play.game, steps: play.steps, redo: play.redo }, device.now());
         dispatch(gamePlayed(next));
         if (next.steps.length === 0) dispatch(stepsFetched(olderSteps.steps.slice(-STEPS_PAGE)));
+    };
+
+export const redo =
+    (): Thunk =>
+    (dispatch, getState, { device }) => {
+        const { play } = getState();
+        if (play.game)
+            dispatch(gamePlayed(redoMoves({ game: play.game, steps: play.steps, redo: play.redo }, device.now())));
     };
 
 export const setTeam =
@@ -89,15 +97,14 @@ export const resumeGame =
         dispatch(shelved ? open(shelved) : showScores());
     };
 
-/** If the board was showing the game, it goes blank. */
+/** The board lets go of the game too, so that neither Show scores nor a program's end can bring it back. */
 export const deleteGame =
     (id: string): Thunk =>
     (dispatch, getState) => {
         const { play, link } = getState();
-        if (link.status?.scene === 'scores' && link.status.game?.id === id) dispatch(wish({ type: 'clean' }));
-        dispatch(
-            play.game?.id === id ? gameOpened({ play: null, boardId: null, shelved: null }) : shelvedGameDeleted(id),
-        );
+        const isInPlay = play.game?.id === id;
+        if (link.status ? link.status.game?.id === id : isInPlay) dispatch(wish({ type: 'dropGame', gameId: id }));
+        dispatch(isInPlay ? gameOpened({ play: null, boardId: null, shelved: null }) : shelvedGameDeleted(id));
     };
 
 /**

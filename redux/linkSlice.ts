@@ -12,7 +12,7 @@ interface Link {
     /** The board's last word, with its instants on the phone's time line. */
     status: Status | null;
     upload: Upload;
-    /** Why the board turned down something that the user asked for. */
+    /** Why something that the user asked for was turned down, or came out otherwise. It stays until they tap OK. */
     refusal: string | null;
     phoneSaveFailed: boolean;
 }

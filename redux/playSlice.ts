@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { idSchema } from '../core/model/fields';
 import { type Game, gameSchema } from '../core/model/game';
-import { type Play, type Step, stepSchema } from '../core/model/play';
+import { type Play, redoSchema, type Step, stepSchema } from '../core/model/play';
 
 import { statusHeard } from './linkSlice';
 
@@ -11,6 +11,7 @@ export const playSchema = z.object({
     game: gameSchema.nullable(),
     /** The newest undo steps. Older ones are in `olderStepsSlice`, so that a tap saves the same amount all game. */
     steps: z.array(stepSchema),
+    redo: redoSchema.optional(),
     /** The only board that this game is sent to. */
     boardId: idSchema.nullable(),
     /** The game was taken over, and the board keeps the layout and ads that it came with. */
@@ -46,7 +47,11 @@ export const playSlice = createSlice({
             boardId,
             inherited,
         }),
-        gamePlayed: (state, { payload }: PayloadAction<Play>) => ({ ...(original(state) ?? state), ...payload }),
+        gamePlayed: (state, { payload }: PayloadAction<Play>) => ({
+            ...(original(state) ?? state),
+            redo: undefined,
+            ...payload,
+        }),
         gameBound(state, { payload }: PayloadAction<{ boardId: string | null; inherited?: boolean }>) {
             Object.assign(state, payload);
         },

@@ -4,8 +4,9 @@ import type { Wish } from '../core/protocol/commands';
 import type { HeldGame, Status } from '../core/protocol/status';
 import { newId } from '../platform/ids';
 
+import { selectContent } from './content';
 import { playWorthKeeping } from './gameActions';
-import { statusHeard } from './linkSlice';
+import { refusalChanged, statusHeard } from './linkSlice';
 import { gameBound, gameOpened, gamePlayed } from './playSlice';
 import type { Thunk } from './state';
 import { controlGained, controlLost, memoryChanged, selectLedger } from './wishesSlice';
@@ -24,7 +25,7 @@ const wishesBehind = ({ scene, program, brightness, schedule, power }: Status): 
 
 /** Takes the board's game as the one in play, and shelves the phone's own. */
 const inherit =
-    (boardId: string, held: HeldGame | null): Thunk =>
+    (boardId: string, { game: held, adCount, contentTag }: Status): Thunk =>
     (dispatch, getState) => {
         if (!held || (held.state === 'finished' && held.id !== getState().play.game?.id)) {
             // Nothing is handed over, and the phone's own game waits for Resume game.
@@ -39,7 +40,14 @@ const inherit =
         const ownVersion =
             own && scoreline(own.game) !== scoreline(held) ? { ...own, game: { ...own.game, id: newId() } } : null;
         const play = { game: { ...ownCopy(held), rev: held.rev + 1 }, steps: [] };
-        dispatch(gameOpened({ play, boardId, inherited: true, shelved: isSameGame ? ownVersion : own }));
+        const shelved = isSameGame ? ownVersion : own;
+        dispatch(gameOpened({ play, boardId, inherited: true, shelved }));
+        // There is nothing of another phone's to leave in place if the board has nothing, or has this phone's own.
+        const isEmpty = adCount === 0 && held.layoutId === null;
+        if (isEmpty || contentTag === selectContent(getState()).tag) dispatch(gameBound({ boardId, inherited: false }));
+        if (shelved && shelved.game.state !== 'finished' && shelved.steps.length > 0) {
+            dispatch(refusalChanged('This is the board’s game. Your own is kept under Pick a sport.'));
+        }
     };
 
 /** From one writer the higher revision wins: the phone may have been killed between sending a tap and saving it. */
@@ -67,7 +75,7 @@ export const reconcile =
         }
         if (outOfControl) {
             dispatch(controlGained({ boardId, memoryId: status.memoryId, found: wishesBehind(status) }));
-            dispatch(inherit(boardId, status.game));
+            dispatch(inherit(boardId, status));
         } else if (memoryId !== status.memoryId) {
             dispatch(memoryChanged({ boardId, memoryId: status.memoryId, now: device.now() }));
         }

@@ -22,8 +22,13 @@ const selectAllGames = createSelector([selectGame, selectShelvedGames], (game, s
     game ? [game, ...shelved] : shelved,
 );
 
-export const selectUnfinishedGames = createSelector([selectAllGames], (games) =>
-    games.filter(({ state }) => state !== 'finished'),
+/** The one that the board holds comes first, so that a game tried in demo mode never takes its place by mistake. */
+export const selectUnfinishedGames = createSelector(
+    [selectAllGames, (state: RootState) => (selectIsGameOnBoard(state) ? undefined : state.link.status?.game?.id)],
+    (games, heldId) =>
+        games
+            .filter(({ state }) => state !== 'finished')
+            .sort((a, b) => Number(b.id === heldId) - Number(a.id === heldId)),
 );
 
 export const selectFinishedGames = createSelector([selectAllGames], (games) =>

@@ -14,6 +14,7 @@ import { useAppStore } from '../redux/hooks';
 import { selectIsGameOnBoard } from '../redux/selectors';
 import type { RootState } from '../redux/state';
 
+import { withdrawQuestion } from './components/Kit/confirm';
 import { IconButton } from './components/Kit/IconButton';
 import { ConnectionChip } from './components/Link/ConnectionChip';
 import { ClockSiren } from './components/Scoreboard/ClockSiren';
@@ -90,6 +91,7 @@ export function Navigation(): ReactNode {
             ref={navigation}
             theme={{ ...base, colors }}
             linking={linking}
+            onStateChange={withdrawQuestion}
             initialState={{ routes: [{ name: 'Home' }, ...(first && !isWeb ? [{ name: first }] : [])] }}
             // A browser needs an entry in its history to go back to, and Home gets one just after `onReady`.
             onReady={() => first && isWeb && queueMicrotask(() => navigation.navigate(first))}

@@ -32,7 +32,9 @@ function areasOf(arrangement: Arrangement, stage: Stage): { logo: Box; text: Box
         const h = Math.ceil(Math.min(room.w / stage.logoShape, room.h * LOGO_SHARE.over));
         return { logo: { ...room, h }, text: { ...room, y: room.y + h + margin, h: room.h - h - margin } };
     }
-    return { logo: whole, text: room };
+    const w = Math.min(whole.w, Math.round(whole.h * stage.logoShape));
+    const h = Math.min(whole.h, Math.round(whole.w / stage.logoShape));
+    return { logo: { x: (whole.w - w) >> 1, y: (whole.h - h) >> 1, w, h }, text: room };
 }
 
 /** The first text is the headline, and is this many times as high as each of the others. */

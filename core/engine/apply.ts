@@ -54,6 +54,10 @@ function granted(state: BoardState, wish: Wish, now: Now): BoardState {
             });
         case 'stopProgram':
             return scene.kind === 'program' ? show(sceneAfter(scene)) : state;
+        case 'dropGame':
+            if (state.game?.id !== wish.gameId) return state;
+            if (scene.kind === 'program') return { ...state, game: null, scene: { ...scene, overGame: false } };
+            return { ...state, game: null, scene: scene.kind === 'scores' ? { kind: 'blank' } : scene };
         case 'brightness':
             return { ...state, manualLevel: wish.level, manualOver: entryAt(state, now.wall)?.name ?? null };
         case 'schedule':

@@ -59,6 +59,10 @@ describe('the game timer', () => {
         expect([timer(counting(afl, 'down')), timer(counting(afl, 'up'))]).toEqual(['0:00', '23:00']);
     });
 
+    test('a clock that was typed as the new length keeps it when the format follows', () => {
+        expect(timer(counting(keeper('hockey').do(set(600)), 'down', { periodSeconds: 600 }))).toBe('10:00');
+    });
+
     test('a running clock runs on when it is set or nudged', () => {
         const match = keeper('hockey').do('toggleClock').wait(3).do(set(300)).wait(2);
         expect(timer(match.do({ type: 'nudgeClock', ms: 10_000 }).wait(1))).toBe('5:07');

@@ -22,7 +22,10 @@ export const typedNumber = (schema: z.ZodType<number, number>): z.ZodType<number
         })
         .pipe(schema);
 
-const tidy = (text: string): string => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+/** Pasted text brings marks that show nothing. The joiners, which shape emoji and some scripts, are not among these. */
+const UNSEEN = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+
+const tidy = (text: string): string => text.normalize('NFC').replace(UNSEEN, '').replace(/\s+/g, ' ').trim();
 
 const oneLine = (max: number): z.ZodString =>
     z

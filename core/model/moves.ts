@@ -2,7 +2,7 @@ import { hasRunOut, isRunning, settled, stopped } from './clock';
 import { clamp } from './fields';
 import { countOf, fullShotMs, type Game, scoreOf, type Setup, type Side, SIDES, standingOf, withSide } from './game';
 import { LIMITS } from './limits';
-import { breakLengthMs, playedMs, timerAfter } from './periods';
+import { breakLengthMs, periodLengthMs, playedMs, timerAfter } from './periods';
 import { scoringOf } from './scoring';
 import { addGoals } from './scoring/goalsAndBehinds';
 import { type Ball, bowl } from './scoring/innings';
@@ -143,11 +143,14 @@ export function withSetup(game: Game, { format, direction }: Setup, now: number)
     const before = settled(game, now);
     const full = fullShotMs(format);
     const untouchedShot = before.shotMs === null || before.shotMs === fullShotMs(game.format);
+    // A stopped down-count that was typed as the new length has had no time played.
+    const lengthMs = periodLengthMs({ ...before, format });
+    const isAtStart = game.direction === 'down' && !before.timerRunning && before.timerMs === lengthMs;
     return {
         ...before,
         format,
         direction,
-        timerMs: timerAfter({ ...before, format }, playedMs(before), direction),
+        timerMs: timerAfter({ ...before, format }, isAtStart ? 0 : playedMs(before), direction),
         shotMs: full === null || untouchedShot ? full : Math.min(full, before.shotMs ?? full),
     };
 }

@@ -6,7 +6,7 @@ import { isRunning } from './clock';
 import { shotFace, timerFace } from './clockFace';
 import { clocksOf, gameSchema } from './game';
 import { stageName } from './periods';
-import { stepSchema } from './play';
+import { redoMoves, stepSchema } from './play';
 import { readout } from './readout';
 import { SPORT_KEYS } from './sport';
 
@@ -58,6 +58,46 @@ test('a finished game’s score can be corrected, and its clock cannot be starte
     expect(match.game).toMatchObject({ state: 'finished', homeScore: 1, awayScore: 1, timerRunning: false, period: 1 });
 });
 
+test('one undo too many can be redone, with the clock that it threw away', () => {
+    const match = keeper('netball').score('away', 1).do('nextPeriod', 'toggleClock').wait(400).score('home', 1);
+    expect(match.undo().play.redo).toBeUndefined();
+    match.undo().undo().wait(5);
+    match.play = redoMoves(match.play, match.now);
+    expect([match.game.period, timer(match), ...match.read('headline'), match.undoLabel]).toEqual([
+        2,
+        '8:15',
+        '0',
+        '1',
+        'move to Q2',
+    ]);
+    expect(match.undo().score('home', 1).play.redo).toBeUndefined();
+});
+
+test('the arrow and then Break, after a quarter that ran out, is that quarter’s break', () => {
+    const match = keeper('netball').do('toggleClock').wait(905).do('nextPeriod', 'startBreak');
+    expect([stageName(match.game).short, timer(match), match.do('toggleClock').game.period]).toEqual([
+        'BREAK',
+        '4:00',
+        2,
+    ]);
+    expect(keeper('volleyball').do('nextPeriod', 'startBreak', 'toggleClock').game.period).toBe(2);
+    expect(stageName(keeper('netball').do('nextPeriod', 'startBreak').game).short).toBe('HALF');
+});
+
+test('the next arrow takes back a slip on the previous one, but not a return that was meant', () => {
+    const foul = { type: 'count', side: 'home', count: 'fouls', by: 1 };
+    const slipped = () => keeper('basketball').do('nextPeriod', 'toggleClock', foul).wait(397).do('previousPeriod');
+    const match = slipped().wait(2).do('nextPeriod');
+    expect([timer(match), match.game.timerRunning, match.read('detail')[0]]).toEqual(['3:21', false, '1']);
+    expect(timer(slipped().wait(600).do('nextPeriod'))).toBe('10:00');
+});
+
+test('a double tap on the shot clock’s reset is undone as one', () => {
+    const reset = { type: 'resetShot', short: false };
+    const match = keeper('basketball').do('toggleClock').wait(10).do(reset).wait(0.2).do(reset).undo();
+    expect(shotFace(match.game, match.now).text).toBe('14');
+});
+
 describe.each(SPORT_KEYS)('in %s', (sport) => {
     const runs = (move) => fc.array(fc.tuple(move, fc.nat(400)), { maxLength: 60, size: 'max' });
     const anyMove = fc.oneof({ weight: 4, arbitrary: anyScoreMove(sport) }, anyStageMove, anyClockMove(sport));
@@ -86,7 +126,10 @@ describe.each(SPORT_KEYS)('in %s', (sport) => {
                 const history = [];
                 for (const [move, seconds] of steps) {
                     const before = match.wait(seconds).play;
-                    if (match.do(move).play !== before) history.push(content(before.game));
+                    const { length } = match.do(move).play.steps;
+                    // A move that amends the last step, as one arrow does the other, adds none.
+                    if (length > before.steps.length) history.push(content(before.game));
+                    else history.length = length;
                 }
                 for (const earlier of history.reverse()) expect(content(match.undo().game)).toEqual(earlier);
                 expect(match.play.steps).toEqual([]);

@@ -1,10 +1,10 @@
 /** A game with its undo log: making a move, and taking it back. */
 import * as z from 'zod';
 
-import { shotAt, stopped, timerAt } from './clock';
+import { settled, shotAt, stopped, timerAt } from './clock';
 import { type Clocks, clocksSchema, type Game, gameSchema, type Side } from './game';
 import { applyMove, type Move, withSetup, withShot } from './moves';
-import { periodName } from './periods';
+import { periodLengthMs, periodName, playedMs } from './periods';
 import { scoringOf } from './scoring';
 
 export const stepSchema = z.object({
@@ -17,11 +17,21 @@ export const stepSchema = z.object({
 });
 export type Step = z.infer<typeof stepSchema>;
 
+/** The game before an undo that threw away time played, and the steps that have been undone since. */
+export const redoSchema = z.object({ game: gameSchema, steps: z.array(stepSchema) });
+
 export interface Play {
     game: Game;
     /** Oldest first. */
     steps: Step[];
+    /** Lasts until the next move. */
+    redo?: z.infer<typeof redoSchema>;
 }
+
+/** A slip is put right within this time. Longer than this on the clock is real play. */
+const SLIP_MS = 30_000;
+/** Two shot clock resets this close together are one. */
+const DOUBLE_RESET_MS = 1000;
 
 const CLOCK_KEYS = Object.keys(clocksSchema.shape) as (keyof Clocks)[];
 
@@ -88,11 +98,41 @@ function stepOf(label: string, move: Move, before: Game, after: Game, now: numbe
     return { label, before: Object.fromEntries(kept.map((key) => [key, from[key]])) };
 }
 
+/** The play before its last step, if that step was an arrow from period `from` and the clock has not been touched since. */
+function beforeArrow(play: Play, from: number, now: number): Play | null {
+    const { game, steps } = play;
+    const isUntouched = !game.timerRunning && game.breakMs === null && playedMs(game) === 0;
+    return isUntouched && steps.at(-1)?.before.period === from ? undoMove(play, now) : null;
+}
+
+/** The play that a move means where it reads one way and plainly means another; otherwise `null`. */
+function asMeant(play: Play, move: Move, now: number): Play | null {
+    const { game, steps } = play;
+    if (move.type === 'startBreak') {
+        // The arrow and then Break, after a period that ran its time: the break is that period's.
+        const ended = beforeArrow(play, game.period - 1, now);
+        const isOver = (earlier: Game): boolean =>
+            !earlier.format.clockOnBoard || playedMs(settled(earlier, game.updatedAt)) >= periodLengthMs(earlier);
+        return ended && ended.game.breakMs === null && isOver(ended.game) ? makeMove(ended, move, now) : null;
+    }
+    if (move.type === 'nextPeriod' && now - game.updatedAt < SLIP_MS) {
+        // One arrow takes back the other, with the clock and the fouls that it cleared.
+        const back = beforeArrow(play, game.period + 1, now);
+        return back && { game: revised(back.game, stopped(back.game, now), now), steps: back.steps };
+    }
+    const reset = steps.at(-1)?.shot;
+    const isRepeat =
+        move.type === 'resetShot' && reset && Math.abs(timerAt(game, now) - reset.timerMs) < DOUBLE_RESET_MS;
+    return isRepeat ? { game: revised(game, applyMove(game, move, now), now), steps } : null;
+}
+
 /** The play after a move, or the same object if the move changes nothing. */
 export function makeMove(play: Play, move: Move, now: number): Play {
     const { game, steps } = play;
     const after = applyMove(game, move, now);
     if (changedKeys(game, after).length === 0) return play;
+    const meant = asMeant(play, move, now);
+    if (meant) return meant;
     const label = labelOf(move, game, after);
     if (label === null) return { game: revised(game, after, now), steps };
     // The shot clock is reset at every possession. Only the latest reset is kept, so that they never bury a score.
@@ -109,7 +149,22 @@ function restored(game: Game, { before, shot }: Step, now: number): Game {
 
 /** Takes back the last step. A clock that was running comes back as if it had never been touched. */
 export function undoMove(play: Play, now: number): Play {
-    const step = play.steps.at(-1);
+    const { game, steps, redo } = play;
+    const step = steps.at(-1);
     if (!step) return play;
-    return { game: revised(play.game, restored(play.game, step, now), now), steps: play.steps.slice(0, -1) };
+    const back = restored(game, step, now);
+    const movesClock = back.period !== game.period || timerAt(back, now) !== timerAt(game, now);
+    const losesPlay = movesClock && game.breakMs === null && playedMs(settled(game, now)) > SLIP_MS;
+    const from = redo ?? (losesPlay ? { game, steps: [] } : undefined);
+    return {
+        game: revised(game, back, now),
+        steps: steps.slice(0, -1),
+        redo: from && { game: from.game, steps: [step, ...from.steps] },
+    };
+}
+
+/** Puts back all that was undone since play was lost, with the clock as if it had been left alone. */
+export function redoMoves(play: Play, now: number): Play {
+    const { game, steps, redo } = play;
+    return redo ? { game: revised(game, redo.game, now), steps: [...steps, ...redo.steps] } : play;
 }

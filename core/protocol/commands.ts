@@ -48,6 +48,7 @@ export const wishSchema = z.discriminatedUnion('type', [
         resume: z.object({ elapsedMs: wholeNumber(0, 1e12), overGame: z.boolean() }).optional(),
     }),
     wish('stopProgram', {}),
+    wish('dropGame', { gameId: idSchema }),
     wish('brightness', { level: brightnessSchema }),
     wish('schedule', { schedule: scheduleSchema }),
     wish('power', { on: z.boolean() }),

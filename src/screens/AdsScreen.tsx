@@ -4,7 +4,10 @@ import type { Ad } from '../../core/model/ad';
 import { LIMITS } from '../../core/model/limits';
 import { newId } from '../../platform/ids';
 import { adDeleted, adDuplicated, adSaved, adsReordered, selectAds } from '../../redux/adsSlice';
+import { selectKeepsBoardContent } from '../../redux/content';
 import { useAppSelector, useAppStore } from '../../redux/hooks';
+import { gameBound } from '../../redux/playSlice';
+import { selectIsGameOnBoard } from '../../redux/selectors';
 import { AdThumbnail } from '../components/Ads/AdThumbnail';
 import { describeUses } from '../components/Ads/adUses';
 import { describeSeconds } from '../components/Ads/describeSeconds';
@@ -12,6 +15,7 @@ import { AddButton } from '../components/Kit/AddButton';
 import { Button } from '../components/Kit/Button';
 import { Card } from '../components/Kit/Card';
 import { EmptyState } from '../components/Kit/EmptyState';
+import { Notice } from '../components/Kit/Notice';
 import { hasRoom, RecordActions } from '../components/Kit/RecordActions';
 import { ReorderList } from '../components/Kit/ReorderList';
 import { Row } from '../components/Kit/Row';
@@ -33,6 +37,18 @@ export function AdsScreen(): ReactNode {
     const hasRoomForAd = (): boolean => hasRoom(ads.length, LIMITS.ads, 'ads');
     const add = (): void => void (hasRoomForAd() && routes.navigate('AdEditor'));
 
+    const boardId = useAppSelector(({ play }) => play.boardId);
+    const inheritedNotice = useAppSelector((state) => selectIsGameOnBoard(state) && selectKeepsBoardContent(state)) && (
+        <Notice
+            icon="phonelink-lock"
+            text="This game still has the other phone’s ads and layout"
+            action={{
+                label: 'Use mine',
+                testID: 'use-own-ads',
+                onPress: () => dispatch(gameBound({ boardId, inherited: false })),
+            }}
+        />
+    );
     const header = (
         <Card rows note={ads.length > 0 ? describeBreak(ads) : undefined}>
             <Row
@@ -54,7 +70,7 @@ export function AdsScreen(): ReactNode {
         </EmptyState>
     );
     return (
-        <Screen list floating={<AddButton label="New ad" testID="ad-new" onPress={add} />}>
+        <Screen list top={inheritedNotice} floating={<AddButton label="New ad" testID="ad-new" onPress={add} />}>
             <ReorderList
                 kind="ad"
                 items={ads}

@@ -5,6 +5,7 @@ import { inkOn } from '../../core/draw/colour';
 import { describePanel } from '../../core/model/board';
 import { selectActiveBoard } from '../../redux/boardsSlice';
 import { useAppSelector } from '../../redux/hooks';
+import { selectIsGameOnBoard, selectLiveGameInPlay } from '../../redux/selectors';
 import { Button } from '../components/Kit/Button';
 import { Icon, type IconName } from '../components/Kit/Icon';
 import { IconButton } from '../components/Kit/IconButton';
@@ -15,6 +16,7 @@ import { Tap } from '../components/Kit/Tap';
 import { ConnectionChip } from '../components/Link/ConnectionChip';
 import { BoardPreview } from '../components/Panel/BoardPreview';
 import { usePictureRoom } from '../components/Panel/SlideView';
+import { SceneNotice } from '../components/Scoreboard/SceneNotice';
 import type { ScreenProps } from '../routes';
 import { FIXED, RADIUS, SPACE, TOUCH } from '../theme';
 
@@ -67,6 +69,8 @@ function ModeTile({ mode, onPress }: { mode: Mode; onPress(): void }): ReactNode
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
     const board = useAppSelector(selectActiveBoard);
     const isBlank = useAppSelector(({ link }) => !link.status?.power || link.status.slide.kind === 'blank');
+    // The board still shows a game that has since been scored somewhere else, such as in demo mode.
+    const isBoardBehind = useAppSelector((state) => selectLiveGameInPlay(state) && !selectIsGameOnBoard(state));
     // The picture has the height that the buttons leave, so that a phone on its side has none.
     const pictureHeight = useWindowDimensions().height - BUTTONS_HEIGHT;
     const room = usePictureRoom(pictureHeight);
@@ -78,7 +82,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
     }, [navigation]);
     const withBoard = (route: Mode['route'] | 'Controls') => () => navigation.navigate(board ? route : 'Connect');
     return (
-        <Screen>
+        <Screen top={isBoardBehind && <SceneNotice />}>
             {pictureHeight > TOUCH && (
                 <View style={styles.picture}>
                     <BoardPreview style={room} />

@@ -13,6 +13,7 @@ import { BoardPreview } from '../components/Panel/BoardPreview';
 import { ActionKeys } from '../components/Scoreboard/ActionKeys';
 import { BallPad } from '../components/Scoreboard/BallPad';
 import { ClockKeys } from '../components/Scoreboard/ClockKeys';
+import { GameNotice } from '../components/Scoreboard/GameNotice';
 import { GAP } from '../components/Scoreboard/Key';
 import { SceneNotice } from '../components/Scoreboard/SceneNotice';
 import { SheetPeek } from '../components/Scoreboard/SheetPeek';
@@ -54,6 +55,7 @@ export function ScoreboardScreen({ navigation }: ScreenProps<'Scoreboard'>): Rea
             <BoardPreview style={isWide || pictureHeight > 2 * TOUCH ? styles.fill : StyleSheet.absoluteFill} />
             <LinkNotices />
             <SceneNotice />
+            <GameNotice />
         </View>
     );
     const keyHeight = Math.min(width, height) >= 600 ? 88 : spare > 150 ? 68 : 50;

@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { DEMO_BOARD } from '../../core/model/board';
+import type { Game } from '../../core/model/game';
 import { LIMITS } from '../../core/model/limits';
 import type { SportKey } from '../../core/model/sport';
 import { resumeGame, startGame } from '../../redux/gameActions';
@@ -24,6 +26,11 @@ function Picker({ navigation }: ScreenProps<'SportPicker'>): ReactNode {
     const store = useAppStore();
     const deleteGame = useDeleteGame();
     const [latest, ...others] = useAppSelector(selectUnfinishedGames);
+    const demoGameId = useAppSelector(
+        ({ play, boards }) => play.boardId === DEMO_BOARD.id && !boards.demo && play.game?.id,
+    );
+    const occasion = (game: Game): string =>
+        describeOccasion(game) + (game.id === demoGameId ? ' · from demo mode' : '');
     const resume = (id: string): void => {
         store.dispatch(resumeGame(id));
         navigation.navigate('Scoreboard');
@@ -39,7 +46,7 @@ function Picker({ navigation }: ScreenProps<'SportPicker'>): ReactNode {
                 <Card>
                     <Label size="heading">{describeScore(latest)}</Label>
                     <Label size="note" tone="quiet">
-                        {describeOccasion(latest)}
+                        {occasion(latest)}
                     </Label>
                     <Button
                         kind="primary"
@@ -63,7 +70,7 @@ function Picker({ navigation }: ScreenProps<'SportPicker'>): ReactNode {
                             key={game.id}
                             lead={sportIcon(game.sportKey)}
                             title={describeScore(game)}
-                            detail={describeOccasion(game)}
+                            detail={occasion(game)}
                             testID="resume-other"
                             onPress={() => resume(game.id)}
                         >

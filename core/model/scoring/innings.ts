@@ -23,6 +23,7 @@ export function targetOf(game: Game): number | null {
 export function bowl(game: Game, ball: Ball): Game {
     const side = battingSide(game);
     const runs = scoreOf(game, side);
+    if (countOf(game, side, 'wickets') >= allOutAt(game)) return game;
     if (ball === 'wide' || ball === 'noball') return withSide(game, side, runs + 1);
     const balls = countOf(game, side, 'balls') + 1;
     return ball === 'wicket'
@@ -46,7 +47,7 @@ function oversAndBalls(game: Game, side: Side): [number, number] {
 
 const overs = (game: Game, side: Side): string => oversAndBalls(game, side).join('.');
 
-export const isInningsOver = (game: Game): boolean => {
+const isInningsOver = (game: Game): boolean => {
     const side = battingSide(game);
     return (
         countOf(game, side, 'wickets') >= allOutAt(game) ||
@@ -54,10 +55,17 @@ export const isInningsOver = (game: Game): boolean => {
     );
 };
 
+function outcome(game: Game): ReturnType<ScoringModel['outcome']> {
+    const target = targetOf(game);
+    if (target === null) return isInningsOver(game) ? 'period' : null;
+    return isInningsOver(game) || scoreOf(game, battingSide(game)) >= target ? 'game' : null;
+}
+
 /** Cricket. When a side bats again its runs carry on, and its wickets and overs start afresh. */
 export const innings: ScoringModel = {
     ...points,
     unit: 'run',
+    outcome,
     isSound: (game, side) => countOf(game, side, 'wickets') <= allOutAt(game),
     headline: (game, side) => written(game, game, side),
     detail: overs,

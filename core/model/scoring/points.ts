@@ -25,6 +25,7 @@ export const points: ScoringModel = {
     unit: 'point',
     addPoints: (game, side, added) => withSide(game, side, scoreOf(game, side) + added),
     isSound: (game, side) => countOf(game, side, 'fouls') + countOf(game, side, 'shootout') <= MAX_SIDE_COUNT,
+    outcome: () => null,
     headline: plain,
     detail: (game, side) => (sideCount(game) === 'fouls' ? String(countOf(game, side, 'fouls')) : shootout(game, side)),
     detailLabel: (game) => (sideCount(game) === 'fouls' ? 'Fouls' : null),

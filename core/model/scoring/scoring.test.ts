@@ -2,11 +2,12 @@ import { keeper } from '../../../test/plays';
 import { readout } from '../readout';
 import { quickScores, SPORTS } from '../sport';
 
-import { battingSide, isInningsOver, targetOf } from './innings';
+import { battingSide, targetOf } from './innings';
 
-import { periodEntries } from '.';
+import { periodEntries, scoringOf } from '.';
 
 const balls = (...deliveries) => deliveries.map((ball) => ({ type: 'ball', ball }));
+const outcome = ({ game }) => scoringOf(game).outcome(game);
 const times = (count, ball) => Array(count).fill(ball);
 
 describe('AFL', () => {
@@ -69,11 +70,13 @@ describe('cricket', () => {
         const match = keeper('cricket', { innings: { overs: 50, wickets: 10, wicketsFirst: true } });
         match.do(...balls(...times(240, 1), ...times(50, 0), ...times(10, 'wicket')));
         expect(match.read('result')[0]).toBe('240 (50.0)');
-        expect([isInningsOver(match.game), targetOf(match.game)]).toEqual([true, null]);
+        expect([outcome(match), targetOf(match.game)]).toEqual(['period', null]);
+        expect(match.do(...balls(4, 'wide')).read('result')[0]).toBe('240 (50.0)');
         match.do('nextPeriod');
         expect(readout(match.game, match.now).period.text).toBe('TARGET 241');
         match.do(...balls(...times(4, 'wicket'), ...times(13, 0), ...times(241, 1)));
         expect(match.read('result')).toEqual(['240 (50.0)', '4-241 (43.0)']);
+        expect(outcome(match)).toBe('game');
         expect([periodEntries(match.game, 'home'), periodEntries(match.game, 'away')]).toEqual([
             ['240', ''],
             ['', '4-241'],
@@ -123,6 +126,7 @@ describe('volleyball', () => {
         ];
         home.forEach((points, set) => playSet(set > 0 ? match.do('nextPeriod') : match, points, away[set]));
         expect(match.read('result')).toEqual(['3', '2']);
+        expect(outcome(match)).toBe('game');
         expect(periodEntries(match.game, 'home')).toEqual(home.map(String));
         expect(periodEntries(match.game, 'away')).toEqual(away.map(String));
     });
@@ -131,6 +135,7 @@ describe('volleyball', () => {
         const match = playSet(keeper('volleyball'), 25, 24);
         expect(match.read('result')).toEqual(['0', '0']);
         expect(match.score('home', 1).read('result')).toEqual(['1', '0']);
+        expect(outcome(match)).toBe('period');
         expect(match.score('away', 1).read('headline')).toEqual(['26', '24']);
         expect(match.undo().read('result')).toEqual(['0', '0']);
         expect(match.score('home', 1).score('home', -1).read('result')).toEqual(['0', '0']);

@@ -15,6 +15,8 @@ export interface ScoringModel {
     addPoints(game: Game, side: Side, points: number): Game;
     /** Whether a side's numbers can stand together. A move that would break this changes nothing. */
     isSound(game: Game, side: Side): boolean;
+    /** What the score alone has brought to its end. The scorekeeper still moves the game on. */
+    outcome(game: Game): 'period' | 'game' | null;
     headline(game: Game, side: Side): string;
     /** The second line; empty if there is none. */
     detail(game: Game, side: Side): string;

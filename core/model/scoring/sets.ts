@@ -24,6 +24,11 @@ export const sets: ScoringModel = {
         if (added < 0) return points.addPoints(game, side, added);
         return setWinner(game) ? game : { ...points.addPoints(game, side, added), lead: side };
     },
+    outcome(game) {
+        const winner = setWinner(game);
+        if (!winner) return null;
+        return setsWon(game, winner) * 2 > game.format.periods ? 'game' : 'period';
+    },
     detail: (game, side) => setsWon(game, side) + (game.lead === side && game.state !== 'finished' ? SERVE_MARK : ''),
     detailLabel: () => 'Sets',
     periodEntry: (_game, side, _period, end) => String(scoreOf(end, side)),

@@ -15,11 +15,14 @@ interface Question {
 
 type Asked = Question & { answer(yes: boolean): void };
 
-let show: ((asked: Asked) => void) | undefined;
+let show: ((asked: Asked | null) => void) | undefined;
 
 /** Asks in a dialog of our own, since `Alert.alert` does nothing in a browser. Resolves with whether the user said yes. */
 export const confirm = (question: Question): Promise<boolean> =>
     new Promise((answer) => show?.({ ...question, answer }));
+
+/** Takes down a question whose screen has been left, as a browser's Back button can do. It is never answered. */
+export const withdrawQuestion = (): void => show?.(null);
 
 export function ConfirmHost(): ReactNode {
     const [asked, setAsked] = useState<Asked | null>(null);

@@ -34,12 +34,17 @@ export function ConnectionChip({ compact }: { compact?: boolean }): ReactNode {
     return (
         <Tap
             label={`${connection}. Choose a board`}
-            testID={compact ? 'connection-icon' : 'connection-chip'}
             style={compact ? styles.compact : [styles.chip, { backgroundColor: theme.card }]}
             onPress={() => routes.navigate('Connect')}
         >
             <Icon name={icon} size={22} tone={tone} />
-            <Label size="strong" tone={tone} maxFontSizeMultiplier={compact ? 1 : 2} style={compact && styles.tiny}>
+            <Label
+                testID={compact ? 'connection-icon' : 'connection-chip'}
+                size="strong"
+                tone={tone}
+                maxFontSizeMultiplier={compact ? 1 : 2}
+                style={compact && styles.tiny}
+            >
                 {connection}
             </Label>
         </Tap>

@@ -3,8 +3,7 @@ import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LIMITS } from '../../../core/model/limits';
 import { stageName } from '../../../core/model/periods';
-import { isInningsOver } from '../../../core/model/scoring/innings';
-import { setWinner } from '../../../core/model/scoring/sets';
+import { scoringOf } from '../../../core/model/scoring';
 import { DIGITS, TOUCH } from '../../theme';
 import { IconButton } from '../Kit/IconButton';
 import { Label, TIGHT } from '../Kit/Label';
@@ -24,7 +23,7 @@ export function PeriodStepper(): ReactNode {
         period: game.period,
         isFinished: game.state === 'finished',
         // Nothing moves on by itself, so the arrow stands out when it is the thing to tap.
-        isDue: game.format.innings ? isInningsOver(game) : setWinner(game) !== undefined,
+        isDue: scoringOf(game).outcome(game) === 'period',
     }));
     if (!stage) return null;
     return (

@@ -74,14 +74,10 @@ export const TeamTile = memo(function TeamTile({ side, shootout }: { side: Side;
     const ink = inkOn(team.colour);
     return (
         <View style={[styles.tile, { backgroundColor: team.colour }]}>
-            <Tap
-                label={`${team.name}. Change the ${side} team`}
-                testID={`${side}-name`}
-                style={styles.name}
-                onPress={() => setRenaming(true)}
-            >
+            <Tap label={`${team.name}. Change the ${side} team`} style={styles.name} onPress={() => setRenaming(true)}>
                 <Label
                     size="title"
+                    testID={`${side}-name`}
                     {...TIGHT}
                     numberOfLines={2}
                     colour={ink}

@@ -1,0 +1,94 @@
+import { appUrl, back, boardShows, connect, expect, startGame, tap, test, type } from './fixtures';
+
+test.describe('by touch', () => {
+    test.use({ hasTouch: true });
+
+    test('a double tap does not fall through to what was beneath, and quick taps on one button all count', async ({
+        page,
+        board,
+    }) => {
+        await page.clock.install();
+        await connect(page, board);
+        const doubleTap = async (id) => {
+            await page.getByTestId(id).tap({ trial: true });
+            const { x, y, width, height } = await page.getByTestId(id).boundingBox();
+            // The page's time stands still between the two, however slow this computer is.
+            await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+            for (let taps = 0; taps < 2; taps++) await page.touchscreen.tap(x + width / 2, y + height / 2);
+            await page.clock.runFor(1000);
+            await page.clock.resume();
+        };
+        await startGame(page, 'afl');
+        await tap(page, 'home-name');
+        await doubleTap('team-save');
+        await doubleTap('home-plus');
+        await boardShows(board, { homeScore: '2', awayScore: '0' });
+    });
+});
+
+test('a double click on a sport starts its game at 0-0', async ({ demo }) => {
+    await tap(demo, 'mode-simple');
+    await demo.getByTestId('sport-netball').dblclick({ delay: 50 });
+    await tap(demo, 'away-plus');
+    await expect(demo.getByTestId(/^(home|away)-score$/)).toHaveText(['0', '1']);
+});
+
+test('an undo that loses the quarter’s clock offers Redo, also after a restart', async ({ demo }) => {
+    await startGame(demo, 'netball');
+    await tap(demo, 'period-next', 'clock-edit');
+    await type(demo, { 'clock-input': '8:20' });
+    await tap(demo, 'clock-save', 'undo');
+    await expect(demo.getByTestId('period')).toHaveText('Quarter 1');
+    await demo.reload();
+    await tap(demo, 'redo');
+    await expect(demo.getByTestId('clock')).toHaveText('8:20');
+});
+
+test('Resume game offers the board’s own game ahead of one from demo mode', async ({ phone, board }) => {
+    await startGame(phone, 'netball');
+    await tap(phone, 'home-plus', 'connection-icon', 'connect-demo');
+    await startGame(phone, 'soccer');
+    await tap(phone, 'away-plus', 'connection-icon', 'connect-saved', 'mode-simple');
+    await expect(phone.getByTestId('resume-other')).toContainText('from demo mode');
+    await tap(phone, 'resume-game', 'home-plus');
+    await boardShows(board, { homeScore: '2', awayScore: '0', period: 'Q1' });
+});
+
+test('after Take over the board keeps its ads, until this phone asks for its own', async ({
+    phone,
+    board,
+    newPhone,
+}) => {
+    const makeAd = async (page, name) => {
+        await tap(page, 'open-ads', 'ad-new');
+        await type(page, { 'ad-name': name });
+        await tap(page, 'ad-save');
+        await expect(page.getByTestId('ad-open')).toBeVisible();
+    };
+    await makeAd(phone, 'Theirs');
+    await back(phone);
+    await startGame(phone, 'soccer');
+    await tap(phone, 'play-ads', 'show-scores');
+
+    const second = await newPhone();
+    await second.goto(appUrl(board));
+    await tap(second, 'connect-found');
+    await type(second, { 'connect-code': board.code });
+    await tap(second, 'connect-pair', 'take-over', 'play-ads');
+    await boardShows(board, { text: 'Theirs' });
+    await back(second);
+    await makeAd(second, 'Mine');
+    await tap(second, 'use-own-ads');
+    await back(second);
+    await tap(second, 'mode-simple', 'resume-game', 'play-ads');
+    await boardShows(board, { text: 'Mine' });
+});
+
+test('a question goes when Back leaves its screen', async ({ demo }) => {
+    await startGame(demo, 'soccer');
+    await tap(demo, 'game-sheet', 'game-delete');
+    await expect(demo.getByTestId('confirm')).toBeVisible();
+    await demo.goBack();
+    await expect(demo.getByTestId('confirm')).toHaveCount(0);
+    await expect(demo.getByTestId('resume-game')).toBeVisible();
+});
