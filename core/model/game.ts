@@ -10,7 +10,7 @@ export type Side = z.infer<typeof sideSchema>;
 
 export const otherSide = (side: Side): Side => (side === 'home' ? 'away' : 'home');
 
-export const scoreSchema = wholeNumber(0, LIMITS.score);
+const scoreSchema = wholeNumber(0, LIMITS.score);
 
 /** What a side has besides its headline score. A count that is left out is 0. */
 const tallySchema = z.partialRecord(

@@ -79,7 +79,7 @@ const changedKeys = (before: Game, after: Game): (keyof Game)[] =>
 const clocksDiffer = (a: Game, b: Game): boolean => CLOCK_KEYS.some((key) => a[key] !== b[key]);
 
 /** `after` as the revision that follows `before`. */
-export const revised = (before: Game, after: Game, now: number): Game => ({
+const revised = (before: Game, after: Game, now: number): Game => ({
     ...after,
     rev: before.rev + 1,
     clockRev: before.clockRev + Number(clocksDiffer(before, after)),

@@ -5,7 +5,7 @@ import { wholeNumber } from './fields';
 export const directionSchema = z.enum(['up', 'down']);
 export type Direction = z.infer<typeof directionSchema>;
 
-export const shotSecondsSchema = wholeNumber(1, 99);
+const shotSecondsSchema = wholeNumber(1, 99);
 
 /** The figures that clubs and grades vary. A sport gives the defaults, and each game has its own copy. */
 export const formatSchema = z.object({

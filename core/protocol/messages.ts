@@ -13,7 +13,7 @@ import { statusSchema } from './status';
 export const SOCKET_PATH = '/link';
 
 export const pairingCodeSchema = z.string().regex(/^\d{6}$/);
-export const keySchema = z.string().min(32).max(128);
+const keySchema = z.string().min(32).max(128);
 
 export const requestSchema = z.discriminatedUnion('type', [
     ...commandSchema.options,

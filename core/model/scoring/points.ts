@@ -4,7 +4,7 @@ import { SPORTS } from '../sport';
 
 import type { ScoringModel } from './scoringModel';
 
-export const MAX_SIDE_COUNT = 99;
+const MAX_SIDE_COUNT = 99;
 
 const sideCount = (game: Game): 'fouls' | 'shootout' | undefined => SPORTS[game.sportKey].sideCount;
 

@@ -7,15 +7,14 @@ import type { ScoringModel } from './scoringModel';
 /** Follows the sets won of the side that serves. */
 export const SERVE_MARK = '•';
 
-export function setWinner(game: Game): Side | undefined {
+function setWinner(game: Game): Side | undefined {
     const { sets, periods } = game.format;
     const needed = (periods > 1 && game.period >= periods ? sets?.lastPoints : sets?.points) ?? Infinity;
     return SIDES.find((side) => scoreOf(game, side) >= Math.max(needed, scoreOf(game, otherSide(side)) + 2));
 }
 
 /** The tally holds earlier sets alone, so taking back the winning point takes back the set. */
-export const setsWon = (game: Game, side: Side): number =>
-    countOf(game, side, 'sets') + Number(setWinner(game) === side);
+const setsWon = (game: Game, side: Side): number => countOf(game, side, 'sets') + Number(setWinner(game) === side);
 
 /** Volleyball. The headline is the points of the present set. */
 export const sets: ScoringModel = {
