@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { FIXED } from '../../theme';
 
-export interface DotsProps {
+interface DotsProps {
     /** In LEDs. */
     width: number;
     height: number;
@@ -32,12 +32,7 @@ export const Dots = memo(function Dots({ width, height, scale }: DotsProps): Rea
         return `M${x - LEAD} ${y - LEAD}l${run} ${run}`;
     });
     return (
-        <Svg
-            width={width * scale}
-            height={height * scale}
-            viewBox={`0 0 ${width} ${height}`}
-            style={StyleSheet.absoluteFill}
-        >
+        <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`} style={styles.layer}>
             <Path d={grid} fill="none" stroke={FIXED.panel} strokeWidth={GAP} />
             <Path
                 d={diagonals}
@@ -49,3 +44,6 @@ export const Dots = memo(function Dots({ width, height, scale }: DotsProps): Rea
         </Svg>
     );
 });
+
+// Not fully black, so that the picture stays bright enough for sunlight.
+const styles = StyleSheet.create({ layer: { ...StyleSheet.absoluteFill, opacity: 0.75 } });
