@@ -30,36 +30,45 @@ function secondLine(game: Game, side: Side): string {
 const DIGIT_WIDTH = 0.68;
 const SECOND_LINE = 24;
 
-function Score({ side, name, ink }: { side: Side; name: string; ink: string }): ReactNode {
-    const [room, setRoom] = useState({ width: 0, height: 0 });
-    const [isTyping, setTyping] = useState(false);
+/** All that redraws on a tile when its score changes. */
+function Digits({ side, ink, room }: { side: Side; ink: string; room: { width: number; height: number } }): ReactNode {
     const score = useGame((game) => ({ headline: scoringOf(game).headline(game, side), line: secondLine(game, side) }));
     if (!score) return null;
     const { headline, line } = score;
     const widest = room.width / (Math.max(2, headline.length) * DIGIT_WIDTH);
     const fontSize = Math.max(24, Math.min(widest, room.height - (line ? SECOND_LINE : 0), 220));
     return (
+        <>
+            <Label
+                colour={ink}
+                allowFontScaling={false}
+                testID={`${side}-score`}
+                // The margins keep a phone with wide digits from wrapping the last one out of sight.
+                style={[styles.digits, { fontSize, lineHeight: fontSize, marginHorizontal: -fontSize }]}
+            >
+                {headline}
+            </Label>
+            {line !== '' && (
+                <Label size="strong" {...TIGHT} colour={ink} testID={`${side}-detail`} style={DIGITS}>
+                    {line}
+                </Label>
+            )}
+        </>
+    );
+}
+
+function Score({ side, name, ink }: { side: Side; name: string; ink: string }): ReactNode {
+    const [room, setRoom] = useState({ width: 0, height: 0 });
+    const [isTyping, setTyping] = useState(false);
+    return (
         <View style={styles.score} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
             <Tap
-                label={`${name} ${headline}${line && `, ${line}`}. Type the score`}
+                accessibilityHint={`Types the score for ${name}`}
                 testID={`${side}-score-edit`}
                 style={StyleSheet.absoluteFill}
                 onPress={() => setTyping(true)}
             >
-                <Label
-                    colour={ink}
-                    allowFontScaling={false}
-                    testID={`${side}-score`}
-                    // The margins keep a phone with wide digits from wrapping the last one out of sight.
-                    style={[styles.digits, { fontSize, lineHeight: fontSize, marginHorizontal: -fontSize }]}
-                >
-                    {headline}
-                </Label>
-                {line !== '' && (
-                    <Label size="strong" {...TIGHT} colour={ink} testID={`${side}-detail`} style={DIGITS}>
-                        {line}
-                    </Label>
-                )}
+                <Digits side={side} ink={ink} room={room} />
             </Tap>
             {isTyping && <ScoreDialog side={side} onClose={() => setTyping(false)} />}
         </View>
