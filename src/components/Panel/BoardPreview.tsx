@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, type ReactNode, useEffect, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { Slide } from '../../../core/model/slide';
-import { useAppStore } from '../../../redux/hooks';
+import { useAppSelector } from '../../../redux/hooks';
 import type { RootState } from '../../../redux/state';
 
 import { SlideView } from './SlideView';
@@ -11,26 +11,14 @@ import { SlideView } from './SlideView';
 const BLANK: Slide = { kind: 'blank' };
 const OFFLINE_GLOW = 0.3;
 
-function LivePicture({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
-    const store = useAppStore();
-    const [{ status, phase }, setLink] = useState<RootState['link']>(store.getState().link);
-    // The picture is drawn a frame later than the tap that changed it, so that the tile never waits for it.
-    useEffect(() => {
-        let frame: number | undefined;
-        const catchUp = (): void => {
-            frame ??= requestAnimationFrame(() => {
-                frame = undefined;
-                setLink(store.getState().link);
-            });
-        };
-        catchUp();
-        const unsubscribe = store.subscribe(catchUp);
-        return () => {
-            unsubscribe();
-            if (frame !== undefined) cancelAnimationFrame(frame);
-        };
-    }, [store]);
+interface PreviewProps {
+    style: StyleProp<ViewStyle>;
+}
 
+const Picture = memo(function Picture({
+    link: { status, phase },
+    style,
+}: PreviewProps & { link: RootState['link'] }): ReactNode {
     // An LED at a low level is still bright to the eye.
     const glow = phase === 'connected' ? Math.sqrt((status?.brightness ?? 100) / 100) : OFFLINE_GLOW;
     const label = status?.power === false ? 'Display off' : undefined;
@@ -43,9 +31,14 @@ function LivePicture({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
             testID="board-preview"
         />
     );
+});
+
+/** The picture is drawn after the tap that changed it, so that the tile never waits for it. */
+function LivePicture({ style }: PreviewProps): ReactNode {
+    return <Picture link={useDeferredValue(useAppSelector(({ link }) => link))} style={style} />;
 }
 
 /** What the board shows now, by its own word. It is dim while the board is offline, and costs nothing out of view. */
-export const BoardPreview = memo(function BoardPreview({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
+export const BoardPreview = memo(function BoardPreview({ style }: PreviewProps): ReactNode {
     return useIsFocused() ? <LivePicture style={style} /> : <View style={style} />;
 });
