@@ -68,7 +68,7 @@ const squareOf = (left: string, right: string) =>
     Array(64).fill('.'.repeat(32) + left.repeat(32) + right.repeat(32) + '.'.repeat(32));
 
 test.describe('the editor', () => {
-    test('refuses a name that is in use, however it is spelled (acceptance check 6)', async ({ demo }) => {
+    test('refuses a name that is in use, however it is spelled', async ({ demo }) => {
         await tap(demo, 'open-ads');
         await makeAd(demo, 'Bakery');
         await makeAd(demo, 'Caf\u00e9');
@@ -147,7 +147,7 @@ test.describe('the editor', () => {
         await listed(demo, ['Bakery']);
     });
 
-    test('offers only red levels on a red board (acceptance check 10)', async ({ page, newBoard }) => {
+    test('offers only red levels on a red board', async ({ page, newBoard }) => {
         await connect(page, await newBoard({ args: ['--colour', 'red'] }));
         await tap(page, 'open-ads', 'ad-new', 'ad-text-more');
         for (const name of ['Colour', 'Background']) {
@@ -161,7 +161,7 @@ test.describe('the editor', () => {
 test.describe('a logo on the LEDs', () => {
     const wide = (bytes: number[]) => bytes.flatMap((byte) => [byte, byte]);
     const PNGS: [string, PictureFile, string[]][] = [
-        ['a square one is 64×64 and centred (field case 8)', RED_AND_BLUE, squareOf('r', 'b')],
+        ['a square one is 64×64 and centred', RED_AND_BLUE, squareOf('r', 'b')],
         ['see-through', halvesPng('rgba', [0, 255, 0, 255], [255, 255, 255, 0]), squareOf('g', '.')],
         ['greyscale', halvesPng('grey', [0], [255]), squareOf('.', 'w')],
         ['palette', halvesPng('palette', [1], [0], { palette: [255, 0, 0, 0, 255, 0] }), squareOf('g', 'r')],
@@ -280,7 +280,7 @@ test.describe('the list', () => {
 });
 
 test.describe('a break', () => {
-    test('plays two 5 s ads on the demo board, then the scores (acceptance check 8)', async ({ demo }) => {
+    test('plays two 5 s ads on the demo board, then the scores', async ({ demo }) => {
         await gameWithAds(demo, ['Bakery', 'Vet'], 5);
         await demo.clock.install();
         await demo.clock.pauseAt(Date.now() + 1000);
@@ -296,10 +296,7 @@ test.describe('a break', () => {
         }
     });
 
-    test('plays them on a real board, which has a score made meanwhile (acceptance check 8)', async ({
-        phone,
-        board,
-    }) => {
+    test('plays them on a real board, which has a score made meanwhile', async ({ phone, board }) => {
         await gameWithAds(phone, ['Bakery', 'Vet'], 5);
         await tap(phone, 'play-ads', 'home-plus');
         await boardShows(board, { scene: 'ad', text: 'Bakery' });

@@ -24,10 +24,7 @@ async function addTime(page: Page, time: string, stepsDown: number) {
 
 const hoursFromNow = (hours: number) => new Date(Date.now() + hours * 3_600_000).toTimeString().slice(0, 5);
 
-test('acceptance 12: brightness 20 is acknowledged and stays, and the LEDs follow every control', async ({
-    page,
-    newBoard,
-}) => {
+test('brightness 20 is acknowledged and stays, and the LEDs follow every control', async ({ page, newBoard }) => {
     const leds = await startDdpReceiver();
     const board = await newBoard({ args: ['--output', leds.url] });
     const brightest = () => leds.latest?.rgb.reduce((most, value) => Math.max(most, value), 0);

@@ -23,7 +23,7 @@ async function selectedBox(page: Page) {
     return { x: await read('x'), y: await read('y'), w: await read('w'), h: await read('h') };
 }
 
-test('acceptance 7: a score dragged past the right edge snaps back inside', async ({ phone, board }) => {
+test('a score dragged past the right edge snaps back inside', async ({ phone, board }) => {
     await newLayout(phone, 'basketball');
     await tap(phone, 'element-homeScore');
     const before = await selectedBox(phone);
@@ -38,10 +38,7 @@ test('acceptance 7: a score dragged past the right edge snaps back inside', asyn
         .toContainEqual({ kind: 'homeScore', text: '3', ...inside });
 });
 
-test('acceptance 8: two linked ads of 5 s play in order, and the scores return after 10 s', async ({
-    phone,
-    board,
-}) => {
+test('two linked ads of 5 s play in order, and the scores return after 10 s', async ({ phone, board }) => {
     await importSample(phone);
     await newLayout(phone, 'soccer');
     await tap(phone, 'layout-upload', 'play-ads');

@@ -78,8 +78,6 @@ export const rows = <const Lengths extends readonly number[]>(
 /** The middle of a box, no higher than `h`. */
 export const lowered = (box: Box, h: number): Box => (h >= box.h ? box : { ...box, y: box.y + ((box.h - h) >> 1), h });
 
-const narrowed = (box: Box, w: number): Box => turned(lowered(turned(box), w));
-
 /** Two lines of the smallest text, which a bar never takes from. */
 const TWO_LINES = 12;
 
