@@ -65,6 +65,14 @@ describe('the time of day', () => {
         expect(await textOf(board)).not.toMatch(/\d/);
     });
 
+    it('dates a new board’s count of plays, where its own clock was wrong', async () => {
+        const { phone } = await pairedBoard();
+        const time = Date.now() + 400 * 86_400_000;
+        await phone.hello({ time });
+        await phone.hello({ time: time + 5000 });
+        expect((await phone.ask({ type: 'readPlays' })).result.since).toBe(time);
+    });
+
     it('is the computer’s if that is trusted', async () => {
         const { board, phone } = await pairedBoard({ args: ['--trust-clock'] });
         await phone.do(message('{time}'));

@@ -12,6 +12,8 @@ import type { WallClock } from './time';
 
 /** How often a running program's progress and the counts of plays are saved. */
 const PROGRESS_MS = 10_000;
+/** A time of day that is this far from a phone's was never set. */
+const WRONG_TIME_MS = 3_600_000;
 
 interface Makings {
     info: BoardInfo;
@@ -66,10 +68,11 @@ export class Board {
     }
 
     setTime(epochMs: number, zone: string): void {
+        const wasWrong = Math.abs(epochMs - this.clock.now().wall) > WRONG_TIME_MS;
         this.clock.set(epochMs);
         const { state } = this.machine;
         // A new board began its count by a system clock that may never have been set.
-        const since = state.plays.ads.length === 0 ? epochMs : state.plays.since;
+        const since = wasWrong && state.plays.ads.length === 0 ? epochMs : state.plays.since;
         this.machine.state = { ...state, zone, plays: { ...state.plays, since } };
         this.frames.refresh();
         void this.store.state.save();
