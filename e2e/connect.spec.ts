@@ -1,9 +1,8 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { startRelay } from '../test/relay';
 
-import { appUrl, connect, expect, tap, test, type } from './fixtures';
+import { appUrl, connect, expect, seriousFindings, tap, test, type } from './fixtures';
 
 async function add(page: Page, host: string, port: number | string = '') {
     await type(page, { 'connect-host': host, 'connect-port': String(port) });
@@ -87,20 +86,16 @@ test('Scan network finds a board, can be cancelled, and says when it finds none'
 
 for (const colorScheme of ['light', 'dark'] as const) {
     test(`Connect and pairing have no serious access finding in ${colorScheme}`, async ({ page, board, newPhone }) => {
-        const serious = async () =>
-            (await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) =>
-                /serious|critical/.test(impact!),
-            );
         await connect(await newPhone(), board);
         await page.emulateMedia({ colorScheme });
         await page.goto(appUrl(board));
         await add(page, '');
-        expect(await serious()).toEqual([]);
+        expect(await seriousFindings(page)).toEqual([]);
         await tap(page, 'connect-found');
         await type(page, { 'connect-code': board.code });
-        expect(await serious()).toEqual([]);
+        expect(await seriousFindings(page)).toEqual([]);
         await tap(page, 'connect-pair');
         await expect(page.getByTestId('busy-banner')).toBeVisible();
-        expect(await serious()).toEqual([]);
+        expect(await seriousFindings(page)).toEqual([]);
     });
 }
