@@ -1,5 +1,5 @@
 import { DEFAULT_PORT, portSchema } from '../core/model/board';
-import { typedNumber } from '../core/model/fields';
+import { asRead, typedNumber } from '../core/model/fields';
 import { isLocalHost } from '../core/protocol/localAddress';
 
 export interface Address {
@@ -21,9 +21,7 @@ const isMistypedIp = (host: string): boolean =>
 
 /** Reads an address as people type or paste it. A port inside it beats the port field. */
 export function readAddress(typedHost: string, typedPort: string): TypedAddress {
-    const text = typedHost
-        .normalize('NFKC')
-        .replace(/[\u200b-\u200f\u202a-\u202e\ufeff]/g, '')
+    const text = asRead(typedHost)
         .replace(/\s+/g, ' ')
         .replace(/ ?([.,:/]) ?/g, '$1')
         .trim()

@@ -23,7 +23,11 @@ export const typedNumber = (schema: z.ZodType<number, number>): z.ZodType<number
         .pipe(schema);
 
 /** Pasted text brings marks that show nothing. The joiners, which shape emoji and some scripts, are not among these. */
-const UNSEEN = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+const UNSEEN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const JOINERS = /[\u200c\u200d]/g;
+
+/** Text as it reads, to compare or to parse: one spelling of each letter, and no mark that shows nothing. */
+export const asRead = (text: string): string => text.normalize('NFKC').replace(UNSEEN, '').replace(JOINERS, '');
 
 const tidy = (text: string): string => text.normalize('NFC').replace(UNSEEN, '').replace(/\s+/g, ' ').trim();
 

@@ -9,6 +9,7 @@ test.each([
     ['Straße', 'STRASSE'],
     ['Bakery', 'Ｂａｋｅｒｙ'],
     ['Bakery', 'Bak\u200bery'],
+    ['Bakery', '\u202aBakery\u202c'],
 ])('%j and %j are the same name', (saved, typed) => {
     expect(isNameTaken(typed, named(saved))).toBe(true);
 });

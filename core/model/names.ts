@@ -1,4 +1,4 @@
-import { recordNameSchema } from './fields';
+import { asRead, recordNameSchema } from './fields';
 import { LIMITS } from './limits';
 
 export interface Named {
@@ -8,14 +8,7 @@ export interface Named {
 
 /** Equal for names that differ only in case, spacing, invisible marks or the Unicode spelling of their letters. */
 export const nameKey = (name: string): string =>
-    name
-        .normalize('NFKC')
-        .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
-        .replace(/\s+/g, ' ')
-        .trim()
-        .toUpperCase()
-        .toLowerCase()
-        .normalize('NFC');
+    asRead(name).replace(/\s+/g, ' ').trim().toUpperCase().toLowerCase().normalize('NFC');
 
 /** Whether a record other than `ownId` goes by this name. */
 export function isNameTaken(name: string, records: readonly Named[], ownId?: string): boolean {
